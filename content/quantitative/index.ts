@@ -1,0 +1,7 @@
+import type { AreaContent } from '../engine/types';
+
+export const quantitativeContent: AreaContent = {
+  draw: () => [],
+  faultsOf: () => [],
+  guessers: () => ({}),
+};

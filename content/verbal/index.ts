@@ -1,0 +1,7 @@
+import type { AreaContent } from '../engine/types';
+
+export const verbalContent: AreaContent = {
+  draw: () => [],
+  faultsOf: () => [],
+  guessers: () => ({}),
+};

@@ -1,0 +1,3 @@
+import type { TileKind } from '../types';
+
+export const verbalTiles: Record<string, TileKind> = {};

@@ -1,0 +1,3 @@
+import type { AreaWording } from '../types';
+
+export const quantitativeWording: AreaWording = { skills: {}, sentences: {}, slips: {} };
