@@ -21,7 +21,7 @@ export const stickerFiles = {
   'castle': require('./castle.webp') as number,
   'otter': require('./otter.webp') as number,
   'strawberry': require('./strawberry.webp') as number,
-  'robot': require('./robot.webp') as number,
+  'racing-car': require('./racing-car.webp') as number,
   'tropical-fish': require('./tropical-fish.webp') as number,
   'soccer-ball': require('./soccer-ball.webp') as number,
   'snowman-without-snow': require('./snowman-without-snow.webp') as number,

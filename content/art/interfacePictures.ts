@@ -46,7 +46,7 @@ const stickerFiles = [
   'castle',
   'otter',
   'strawberry',
-  'robot',
+  'racing-car',
   'tropical-fish',
   'soccer-ball',
   'snowman-without-snow',

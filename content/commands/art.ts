@@ -1,4 +1,5 @@
 import { writeFileSync } from 'node:fs';
+import { BRAND_IMAGES } from '../art/brand';
 import { PICTURE_MODULES } from '../art/interfacePictures';
 import { notoWebp } from '../art/noto';
 
@@ -17,6 +18,9 @@ async function drawArt() {
     }
     const source = [GENERATED_NOTE, ...Object.entries(tables).map(fileTable)].join('\n');
     writeFileSync(`assets/art/${file}`, source);
+  }
+  for (const [file, image] of Object.entries(BRAND_IMAGES)) {
+    await image.toFile(`assets/brand/${file}`);
   }
 }
 
