@@ -1,0 +1,97 @@
+import type { Language } from '@/i18n/language';
+import type { Step } from '@/services/bank/question';
+import { distinct, upTo } from '@/services/collections';
+import { highlight, together } from '@/services/figures/highlights';
+import { wordSentence } from '@/services/wording';
+import { readPhrase } from '@/services/wording/phrase';
+import type { Draft } from '../../engine/types';
+import { besideGap } from './layouts';
+import { say } from './phrases';
+import { imageOf, subjectOf, type Stem } from './stem';
+import type { Figure } from '@/services/figures/nonverbal/figure';
+import type { Board } from './types';
+
+const PROMPTS = {
+  grid: { en: 'Which picture goes in the empty box?', es: '¿Qué dibujo va en la casilla vacía?' },
+  panel: { en: 'Which piece completes the picture?', es: '¿Qué pieza completa el dibujo?' },
+};
+
+const step = (phrase: string, lit: number[], marks: string[] = []): Step => ({
+  say: phrase,
+  show: together(highlight.light(...lit), ...marks),
+});
+
+const isOneOfEach = (phrase: string) => readPhrase(phrase).key === 'oneOfEach';
+
+/** The whole lines that show a rule at work. A row or a panel shows it around the gap instead. */
+const exampleLines = ({ stem, lines, line }: Board) =>
+  stem === 'panel' ? [] : upTo(lines.length).filter((other) => other !== line);
+
+/** One step for each rule, each on another line so that the steps look different. */
+function ruleSteps({ board, figures, strands }: Stem): Step[] {
+  const taught = strands.filter(({ load }) => load > 0);
+  const lines = [...exampleLines(board), board.line];
+  return taught.map(({ tell, marks, lit }, at) => {
+    const line = lit ? board.line : lines[at % lines.length]!;
+    const cells = board.lines[line]!;
+    const alone = taught.filter((strand) => !strand.lit).length === 1;
+    const subject = subjectOf(alone ? cells.map((cell) => figures[cell]!) : figures);
+    const marked = taught.length === 1 ? [line] : distinct([line, board.line]);
+    return step(tell(subject), lit ?? cells, marked.flatMap(marks));
+  });
+}
+
+/** A lone rule has room to be shown twice: in a whole line, and then in the gap's. */
+function shownTwice(rule: Step, { board, strands }: Stem, example: number): Step[] {
+  const { trait, marks } = strands.find(({ load }) => load > 0)!;
+  const [first = 0, second = 0] = board.lines[example]!;
+  const compares = trait === 'parts' && readPhrase(rule.say).key !== 'overlay';
+  const again = isOneOfEach(rule.say) ? say('lacks') : say('again', board.way);
+  return [
+    ...(compares ? [step(say('stack'), [first, second], [highlight.slide(first, second)])] : []),
+    rule,
+    step(again, board.lines[board.line]!, marks(board.line)),
+  ];
+}
+
+function hintFor(board: Board, example: number | undefined): Step {
+  if (example !== undefined) return step(say('lookAt', board.way), board.lines[example]!);
+  if (board.stem === 'panel') return step(say('lookAround'), besideGap(board));
+  return step(
+    say('lookAlong'),
+    board.lines.flat().filter((cell) => cell !== board.gap)
+  );
+}
+
+/** Several one-of-each rules fit the explanation's panel only as one sentence. */
+function condensed(phrases: string[]): string[] {
+  const letters = phrases.filter(isOneOfEach).map((phrase) => readPhrase(phrase).values[0]!);
+  if (letters.length === 0 || (letters.length === 1 && phrases.length < 3)) return phrases;
+  return [...phrases.filter((phrase) => !isOneOfEach(phrase)), say('noRepeats', ...letters)];
+}
+
+export function lessonFor(
+  stem: Stem,
+  options: Figure[]
+): Pick<Draft, 'prompt' | 'explanation' | 'steps' | 'hint'> {
+  const { board, figures } = stem;
+  const key = figures[board.gap]!;
+  const telling = (trait: 'fill' | 'size') =>
+    options.some((option) => option[trait] !== key[trait]) ? key[trait] : 0;
+  const answer = say('answer', imageOf({ ...key, fill: telling('fill'), size: telling('size') }));
+
+  const rules = ruleSteps(stem);
+  const [example] = exampleLines(board);
+  const walk =
+    rules.length === 1 && example !== undefined ? shownTwice(rules[0]!, stem, example) : rules;
+  const explain = (language: Language) =>
+    [...condensed(rules.map((rule) => rule.say)), answer]
+      .map((phrase) => wordSentence('nonverbal', phrase, language))
+      .join(' ');
+  return {
+    prompt: PROMPTS[board.stem],
+    explanation: { en: explain('en'), es: explain('es') },
+    steps: [...walk, { say: answer, show: highlight.answer() }],
+    hint: hintFor(board, example),
+  };
+}

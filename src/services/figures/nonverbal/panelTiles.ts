@@ -1,0 +1,126 @@
+import { palette } from '@/theme/palette';
+import { upTo } from '../../collections';
+import type { Point } from '../paths';
+import { TILE, type PathShape } from '../types';
+import { entryFor, namesOf, type Traits } from './figure';
+import {
+  arc,
+  cutToTile,
+  disc,
+  HALF,
+  MIDDLE,
+  oblong,
+  placed,
+  pointsFrom,
+  polar,
+  reversed,
+  spiked,
+  turned,
+  type Polygon,
+} from './geometry';
+import { areasPath, INK, outlined } from './paint';
+import { stamp } from './shapeTile';
+
+/** Pieces overlap their neighbours by this many units, or a pale seam would show between them. */
+export const BLEED = 0.75;
+
+const flooded = (polygons: Polygon[], fill: string): PathShape => ({
+  d: areasPath(polygons.map((polygon) => placed(polygon, MIDDLE, 1 + BLEED / HALF))),
+  fill,
+});
+
+function ribbon(points: number, heightAt: (at: number) => number): Polygon {
+  const spine = upTo(points + 1).map((at): Point => [(at * TILE) / points - HALF, heightAt(at)]);
+  return [...placed(spine, [0, -4.5]), ...reversed(placed(spine, [0, 4.5]))];
+}
+
+const strung = (bead: Polygon) => upTo(4).map((at) => placed(bead, [at * 25 - 37.5, 0]));
+
+const BAND_POLYGONS = {
+  thin: [oblong(HALF, 3)],
+  double: [-8, 8].map((y) => placed(oblong(HALF, 3), [0, y])),
+  thick: [oblong(HALF, 13)],
+  wavy: [ribbon(24, (at) => 10 * Math.cos((at * Math.PI) / 12))],
+  zigzag: [ribbon(8, (at) => (at % 2 ? -7 : 7))],
+  beaded: strung(disc(8)),
+};
+export const BANDS = namesOf(BAND_POLYGONS);
+
+export function drawWeave(traits: Traits): PathShape[] {
+  const { across, down, shape } = traits;
+  const offsets = shape || (across && down) ? [0] : [-HALF / 2, HALF / 2];
+  const bands = (band: number, degrees: number) =>
+    (band ? BAND_POLYGONS[entryFor(BANDS, band)] : []).flatMap((polygon) =>
+      offsets.map((y) => turned(placed(polygon, [0, y]), degrees))
+    );
+  return [
+    flooded(bands(down, 90), across ? palette.outline : INK),
+    flooded(bands(across, 0), INK),
+    ...(shape ? stamp(traits, 23) : []),
+  ];
+}
+
+const TOP_LEFT: Point = [-HALF, -HALF];
+const quarterDisc = (radius: number) => [TOP_LEFT, ...arc(TOP_LEFT, radius, 90, 180)];
+const fromCorner = (points: string) => (size: number) => placed(pointsFrom(points), TOP_LEFT, size);
+
+/** Each block grows from the top left corner to a given size. */
+const BLOCK_POLYGONS = {
+  triangle: fromCorner('0,0 1,0 0,1'),
+  fan: quarterDisc,
+  square: fromCorner('0,0 0.68,0 0.68,0.68 0,0.68'),
+  spike: fromCorner('0,0 0.5,0 1,1 0,0.5'),
+};
+export const BLOCKS = namesOf(BLOCK_POLYGONS);
+
+/** `corner` counts quarter turns from the top left. */
+export function drawQuilt({ block, corner }: Traits): PathShape[] {
+  const sized = (size: number) => [
+    turned(BLOCK_POLYGONS[entryFor(BLOCKS, block)](size), corner * 90),
+  ];
+  return [flooded(sized(TILE), INK), flooded(sized(HALF), palette.sunny)];
+}
+
+/** For the top, right, bottom and left side: no pipe (0), a thick one (1) or a thin one (2). */
+export const readPipes = (pipes: number) =>
+  upTo(4).map((side) => Math.floor(pipes / 3 ** side) % 3);
+
+export function drawPipes({ pipes }: Traits): PathShape[] {
+  const arms = readPipes(pipes).flatMap((gauge, side) =>
+    gauge ? [turned(placed(oblong(gauge === 1 ? 13 : 4, HALF / 2), [0, -HALF / 2]), side * 90)] : []
+  );
+  return [flooded(arms, INK), outlined([disc(18)], palette.sunny)];
+}
+
+/** Outlines wound in turn one way and the other, so that every second band between them is filled. */
+const ripples = (unit: Polygon, pitch: number) =>
+  upTo(24).map((at) => placed(at % 2 ? reversed(unit) : unit, MIDDLE, (at + 0.7) * pitch));
+
+const BURST_POLYGONS = {
+  circle: () => ripples(spiked(96, 1), 22),
+  diamond: () => ripples(spiked(4, 1), 31),
+  square: () => ripples(oblong(1), 22),
+  ray: () => upTo(12).map((at) => [MIDDLE, polar(600, at * 30 - 7), polar(600, at * 30 + 7)]),
+};
+export const BURSTS = namesOf(BURST_POLYGONS);
+
+/** A `spot` is a place in a square of this many tiles a side, whose middle is the burst's centre. */
+export const BURST_SPAN = 7;
+export const BURST_CENTRE = (BURST_SPAN ** 2 - 1) / 2;
+
+/** How many tiles right of and below the centre a piece lies. */
+export function readSpot(spot: number): Point {
+  const reach = (BURST_SPAN - 1) / 2;
+  return [(spot % BURST_SPAN) - reach, Math.floor(spot / BURST_SPAN) - reach];
+}
+
+export function drawBurst({ burst, spot }: Traits): PathShape[] {
+  const [right, below] = readSpot(spot);
+  const pieces = BURST_POLYGONS[entryFor(BURSTS, burst)]()
+    .map((polygon) => cutToTile(placed(polygon, [-right * TILE, -below * TILE])))
+    .filter(({ length }) => length > 2);
+  // Outlines that enclose the whole tile cancel in pairs.
+  const isWhole = (piece: Polygon) => piece.flat().every((value) => Math.abs(value) > HALF - 0.01);
+  const whole = pieces.filter(isWhole).length;
+  return [flooded(pieces.slice(0, pieces.length - whole + (whole % 2)), INK)];
+}

@@ -1,0 +1,34 @@
+import type { Bilingual, Language } from '@/i18n/language';
+import { traitOfLetter } from '../../figures/nonverbal/figure';
+import { capitalised } from '../grammar';
+import type { Template } from '../types';
+import { shapeNoun, TOPICS, valueNoun } from './names';
+import { definite } from './nouns';
+
+/** A template whose two languages share the work of naming its values. */
+export const worded = (
+  write: (language: Language, ...values: string[]) => Bilingual
+): Template => ({
+  en: (...values) => capitalised(write('en', ...values).en),
+  es: (...values) => capitalised(write('es', ...values).es),
+});
+
+export const fixedText = (en: string, es: string) => worded(() => ({ en, es }));
+
+export const topicOf = (letter: string) => TOPICS[traitOfLetter(letter)];
+
+export const thingOf = (letter: string, value: string) =>
+  valueNoun(traitOfLetter(letter), Number(value));
+
+/** A subject is a shape's number, or 0 for mixed shapes, and then `+` if there are several. */
+export const subjectNoun = (subject: string) => shapeNoun(parseInt(subject, 10));
+
+export function subjectName(subject: string, language: Language): string {
+  const noun = subjectNoun(subject);
+  if (!subject.endsWith('+')) return definite(noun, language);
+  return `${language === 'es' ? 'cada' : 'each'} ${noun.one[language]}`;
+}
+
+/** A rule runs along rows (`r`) or down columns (`c`). */
+export const lineName = (way: string, language: Language) =>
+  (way === 'c' ? { en: 'column', es: 'columna' } : { en: 'row', es: 'fila' })[language];
