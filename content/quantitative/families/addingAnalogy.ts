@@ -47,9 +47,9 @@ export const addingAnalogy: Recipe = {
       ],
     },
     3: {
-      easiest: 2,
+      easiest: 3,
       daily: 4,
-      form: [1, 2, 3, 4],
+      form: [1, 3, 4, 5],
       rules: [
         shifting('add-large', [6, 7, 8, 9], 100, 'arrows', 'cards'),
         shifting('take-large', [-6, -7, -8, -9], 100, 'machine', 'drops'),

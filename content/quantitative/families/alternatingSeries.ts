@@ -10,7 +10,7 @@ import { jumpHint, pickGap, seriesPuzzle, type Chain } from '../kit/series';
 function teach({ numbers, links, known, into }: Chain) {
   const opening = links.slice(0, 2);
   const steps = [
-    told(say('takeTurns', ...opening.map(({ move }) => labelOf(move))), ...known.map(hopAlong)),
+    told(say('takeTurns', ...opening.map(({ move }) => labelOf(move))), ...links.map(hopAlong)),
     landing(numbers, into),
   ];
   return {

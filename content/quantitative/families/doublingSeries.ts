@@ -30,9 +30,9 @@ export const doublingSeries: Recipe = {
   skill: 'series:multiply',
   grades: {
     3: {
-      easiest: 0,
+      easiest: 1,
       daily: 4,
-      form: [2, 3, 3, 4, 5],
+      form: [1, 2, 3, 3, 4],
       rules: [
         to100('double', '×', [2], 'train', 'balloons', 'stones', 'houses'),
         to100('halve', '÷', [2], 'caterpillar', 'flags', 'boxes', 'stones'),

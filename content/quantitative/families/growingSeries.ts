@@ -69,7 +69,7 @@ export const growingSeries: Recipe = {
   skill: 'series:grow',
   grades: {
     4: {
-      easiest: 0,
+      easiest: 1,
       daily: 5,
       form: [2, 3, 3, 4, 4, 5],
       rules: [
@@ -80,7 +80,7 @@ export const growingSeries: Recipe = {
       ],
     },
     5: {
-      easiest: 1,
+      easiest: 2,
       daily: 4,
       form: [2, 3, 4, 5],
       rules: [

@@ -3,7 +3,6 @@ import { highlight } from '@/services/figures/highlights';
 import { gapPrompt, say, told } from '../kit/lesson';
 import {
   borrowedJump,
-  clearOf,
   hopAlong,
   landing,
   linkInto,
@@ -22,17 +21,10 @@ const LENGTH = 8;
 
 const strandOf = (cell: number) => upTo(LENGTH).filter((at) => at % 2 === cell % 2);
 
-const linksAlong = (cell: number, links: Link[]) =>
-  links.filter(({ from }) => from % 2 === cell % 2);
-
 function teach(numbers: number[], links: Link[], gap: number, keyTile: string): Lesson {
   const strand = (sentence: 'otherStrand' | 'gapStrand', cell: number) => {
-    const known = clearOf(gap, linksAlong(cell, links));
-    return told(
-      say(sentence, numbers[cell % 2]!, labelOf(known[0]!.move)),
-      highlight.light(...strandOf(cell)),
-      ...known.map(hopAlong)
-    );
+    const along = links.filter(({ from }) => from % 2 === cell % 2);
+    return told(say(sentence, numbers[cell % 2]!, labelOf(along[0]!.move)), ...along.map(hopAlong));
   };
   const steps = [
     strand('otherStrand', gap - 1),
@@ -94,7 +86,7 @@ export const interleavedSeries: Recipe = {
   skill: 'series:alternate',
   grades: {
     4: {
-      easiest: 0,
+      easiest: 1,
       daily: 5,
       form: [2, 3, 4, 5],
       rules: [
@@ -104,7 +96,7 @@ export const interleavedSeries: Recipe = {
       ],
     },
     5: {
-      easiest: 1,
+      easiest: 2,
       daily: 4,
       form: [2, 4, 5],
       rules: [

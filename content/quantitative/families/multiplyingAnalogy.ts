@@ -43,7 +43,7 @@ export const multiplyingAnalogy: Recipe = {
       ],
     },
     4: {
-      easiest: 2,
+      easiest: 3,
       daily: 4,
       form: [1, 1, 2, 2, 3, 4, 5],
       rules: [

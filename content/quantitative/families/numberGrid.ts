@@ -6,6 +6,7 @@ import {
   borrowedJump,
   clearOf,
   copyOf,
+  failedCheck,
   hopAlong,
   landing,
   linkInto,
@@ -134,6 +135,12 @@ const combining = (
       gap,
       effort: effort + demands(along === 'column', place < 2, Math.max(...inGapLine) > 30),
       lures: () => combinationLures(inGapLine, place, moveWith(inGapLine[1]!)),
+      otherwise(option) {
+        if (place === 2) return undefined;
+        const check =
+          place === 1 && sign === '−' ? shiftBy(inGapLine[2]!) : moveWith(inGapLine[1 - place]!);
+        return failedCheck(numbers[gap]!, check, option);
+      },
       teach(keyTile) {
         const [one = [], other = []] = fullLines(lines, gap);
         const [example, ending] = [

@@ -82,6 +82,7 @@ const sharing = (count: number, load: Load, ...scenes: string[]) =>
       return {
         weights: [total],
         answer,
+        check: [['×', count]],
         effort: count + demands(answer > 10),
         lures: () => [
           [total, 'notShared', count, load],
@@ -107,6 +108,10 @@ const sharingTheRest = (count: number, load: Load, ...scenes: string[]) =>
       return {
         weights: [extra, rest + extra],
         answer,
+        check: [
+          ['×', count],
+          ['+', extra],
+        ],
         effort: count + 2 + demands(answer > 10, carries([rest, extra])),
         lures: () => [
           [rest, 'notShared', count, load],
@@ -117,7 +122,7 @@ const sharingTheRest = (count: number, load: Load, ...scenes: string[]) =>
           told(
             say('together', count, load, rest),
             highlight.light(...cellsWith(load)),
-            highlight.tag(0, rest)
+            highlight.tag(1, rest)
           ),
           weighs(load, rest, ['÷', count]),
         ],

@@ -10,12 +10,14 @@ function teach(numbers: number[], gap: number, keyTile: string): Lesson {
   const parts = numbers.slice(0, -1);
   const [whole, answer, shown] = [totalOf(parts), numbers[gap]!, shownCells(numbers, gap)];
   const tagged = (cells: number[]) => (isNumeral(keyTile) ? [] : countTags(numbers, cells));
+  const sum = gap === parts.length ? parts.join('+') : `${whole}−${whole - answer}`;
+  const result = isNumeral(keyTile) ? [highlight.tag(gap, sum)] : tagged(upTo(numbers.length));
   const lesson = (prompt: Lesson['prompt'], given: string, found: string) => ({
     prompt,
     hint: told(say('hintParts'), highlight.light(...upTo(parts.length))),
     steps: [
       told(given, highlight.light(...shown), ...tagged(shown)),
-      told(found, ...tagged(upTo(numbers.length)), highlight.answer()),
+      told(found, ...result, highlight.answer()),
     ],
   });
   return gap === parts.length
@@ -57,7 +59,10 @@ const finding = (
     return {
       numbers,
       gap,
-      effort: count - 1 + demands(hidden === 'part', gap === 0, !parts.includes(1), carries(parts)),
+      effort:
+        count +
+        (hidden === 'part' ? 1 : -1) +
+        demands(gap === 0, whole > 5 && !parts.includes(1), carries(parts)),
       lures: () => totalLures(opposite, beside),
       otherwise: (option) => missedTotal(opposite, beside, option),
       teach: (keyTile) => teach(numbers, gap, keyTile),
@@ -76,9 +81,9 @@ export const partsAndWhole: Recipe = {
   skill: 'amount:parts',
   grades: {
     K: {
-      easiest: 0,
+      easiest: 1,
       daily: 3,
-      form: [2, 3, 3, 4, 4, 5, 5],
+      form: [1, 2, 3, 4, 4, 5, 5],
       rules: [
         finding(
           'whole',

@@ -1,15 +1,15 @@
-import { counting, phrasesOf, say, shownCells, told } from '../kit/lesson';
 import { highlight } from '@/services/figures/highlights';
+import { counting, phrasesOf, say, shownCells, told } from '../kit/lesson';
 import { hopAlong, picturedLanding } from '../kit/link';
 import { labelOf, shiftBy } from '../kit/moves';
 import { picturesIn } from '../kit/presentations';
 import { demands, type Presentation, type Recipe, type Rule } from '../kit/puzzle';
 import { repeated, seriesPuzzle, type Chain } from '../kit/series';
 
-function teach({ numbers, known, into }: Chain, keyTile: string) {
+function teach({ numbers, links, into }: Chain, keyTile: string) {
   const steps = [
-    told(say('eachPicture', labelOf(known[0]!.move)), ...known.map(hopAlong)),
-    picturedLanding(numbers, into, keyTile),
+    told(say('eachPicture', labelOf(links[0]!.move)), ...links.map(hopAlong)),
+    picturedLanding(into, keyTile),
   ];
   return {
     hint: told(say('hintCount'), highlight.light(...shownCells(numbers, into.to))),

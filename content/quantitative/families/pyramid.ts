@@ -2,8 +2,8 @@ import type { Step } from '@/services/bank/question';
 import { highlight } from '@/services/figures/highlights';
 import { COVERED } from '@/services/figures/quantitative/squares';
 import { say, told } from '../kit/lesson';
-import { copyOf } from '../kit/link';
-import { additionOf, workingOf } from '../kit/moves';
+import { copyOf, failedCheck } from '../kit/link';
+import { additionOf, workingOf, type Move } from '../kit/moves';
 import { numeralsIn } from '../kit/presentations';
 import { demands, type Lure, type Presentation, type Recipe, type Rule } from '../kit/puzzle';
 import { carries, totalLures } from '../kit/totals';
@@ -36,6 +36,8 @@ interface Hiding {
   covered: boolean;
   effort: number;
   lures(numbers: number[], gap: number): Lure[];
+  /** Leads from a hidden number to one above it. */
+  check?(numbers: number[]): Move;
   steps(numbers: number[], gap: number): Step[];
 }
 
@@ -57,13 +59,15 @@ const corner: Hiding = {
   covered: false,
   effort: 3,
   lures: (numbers, gap) => totalLures([numbers[gap === 3 ? 1 : 2]!], [numbers[4]!]),
+  check: (numbers) => [['+', numbers[4]!]],
   steps(numbers, gap) {
     const [own, other] = gap === 3 ? [LEFT, RIGHT] : [RIGHT, LEFT];
     return [
       told(say('twoBelow', sumIn(numbers, other)), ...rising(other)),
       told(
         say('backward', workingOf(numbers[own[0]]!, [['−', numbers[4]!]])),
-        ...rising(own),
+        highlight.light(...own),
+        highlight.tag(gap, `${numbers[own[0]]}−${numbers[4]}`),
         highlight.answer()
       ),
     ];
@@ -95,6 +99,10 @@ const coveredMiddle: Hiding = {
   gaps: [4],
   covered: true,
   effort: 6,
+  check: (numbers) => [
+    ['×', 2],
+    ['+', numbers[3]! + numbers[5]!],
+  ],
   lures: ([, , , left = 0, middle = 0, right = 0]) => [
     [2 * middle, 'countedOnce'],
     copyOf(left),
@@ -137,6 +145,8 @@ const stacking = (hiding: Hiding, most: number, ...scenes: string[]): Rule => ({
       gap,
       effort: hiding.effort + demands(numbers[0]! > 2 * most, carries([a, b]) || carries([b, c])),
       lures: () => hiding.lures(numbers, gap),
+      otherwise: (option) =>
+        hiding.check && failedCheck(numbers[gap]!, hiding.check(numbers), option),
       teach: () => ({
         prompt: PROMPT,
         hint: told(say('hintPyramid'), highlight.light(...(gap === 3 ? RIGHT : LEFT))),

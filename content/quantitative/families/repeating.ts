@@ -17,7 +17,7 @@ function teach(numbers: number[], gap: number, period: number, keyTile: string):
   const unit = numbers.slice(0, period);
   const rounds = inChunks(upTo(numbers.length), period);
   const whole = rounds.find((cells) => !cells.includes(gap))!;
-  const broken = rounds.find((cells) => cells.includes(gap))!;
+  const again = rounds.find((cells) => cells !== whole)!;
   const twin = gap < period ? gap + period : gap - period;
   const tagged = (cells: number[]) =>
     isNumeral(keyTile)
@@ -33,7 +33,7 @@ function teach(numbers: number[], gap: number, period: number, keyTile: string):
     steps: [
       ...(isNumeral(keyTile) ? [] : [counting(numbers, gap)]),
       told(say('unit', ...unit), highlight.light(...whole), ...tagged(whole)),
-      told(say('repeats', ...unit), highlight.light(...broken), ...tagged(broken)),
+      told(say('repeats', ...unit), highlight.light(...again), ...tagged(again)),
       told(ending, highlight.hop(twin, gap, '='), highlight.answer()),
     ],
     summary: [say('sayAll', ...numbers), say('repeats', ...unit), ending],

@@ -5,7 +5,7 @@ import { copyOf, lureBy } from '../kit/link';
 import { additionOf, workingOf } from '../kit/moves';
 import { numeralsIn } from '../kit/presentations';
 import { demands, type Lesson, type Lure, type Recipe, type Rule } from '../kit/puzzle';
-import { differentNumbers, totalLures } from '../kit/totals';
+import { differentNumbers, missedTotal, totalLures } from '../kit/totals';
 
 const LENGTH = 7;
 
@@ -64,6 +64,8 @@ const summing = (name: string, gaps: number[], ...scenes: string[]): Rule => ({
       // A series that dips before it rises hides its rule best.
       effort: 3 + demands(gap < LENGTH - 1, numbers[0]! > numbers[1]!),
       lures: () => lures(numbers, gap),
+      otherwise: (option) =>
+        gap < 2 ? missedTotal([numbers[2]!], [numbers[1 - gap]!], option) : undefined,
       teach: (keyTile) => teach(numbers, gap, keyTile),
     };
   },

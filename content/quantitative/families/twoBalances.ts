@@ -23,6 +23,7 @@ const chained = (count: number, [first, second]: Loads, ...scenes: string[]) =>
       return {
         weights: [alike, mixed],
         answer,
+        check: [['+', known]],
         effort: 1 + demands(known > 10, carries([known, answer])),
         lures: () => [
           [known, 'otherShape', first],
@@ -51,6 +52,7 @@ const swapped = (count: number, [first, second]: Loads, ...scenes: string[]) =>
       return {
         weights: [total],
         answer,
+        check: [['×', count + 1]],
         effort: 3 + demands(answer > 12),
         lures: () => [
           [answer * count, 'otherShape', second],
@@ -82,6 +84,7 @@ const compared = ([first, second]: Loads, ...scenes: string[]) =>
       return {
         weights: [lighter, heavier],
         answer,
+        check: [['+', known]],
         effort: 3 + demands(heavier > 30),
         lures: () => [
           [known, 'otherShape', first],
@@ -110,6 +113,10 @@ const offset = ([first, second]: Loads, ...scenes: string[]) =>
       return {
         weights: [extra, total],
         answer,
+        check: [
+          ['×', 2],
+          ['+', extra],
+        ],
         effort: 4 + demands(total > 24),
         lures: () => [
           [answer + extra, 'otherShape', second],
@@ -144,6 +151,7 @@ const pooled = ([first, second]: Loads, ...scenes: string[]) =>
       return {
         weights,
         answer,
+        check: [['×', 3]],
         effort: 5,
         lures: (): Lure[] => [
           [one, 'otherShape', first],

@@ -39,15 +39,29 @@ const offBy =
   ({ key, option }, side) =>
     Math.abs(option - key) === distance && sideOf(option - key) === side;
 
-const isResult: Claim = ({ shown, option }, from, move) => {
-  const [start, by] = [Number(from), Number(move.slice(1))];
-  const results: Record<string, number> = {
-    '+': start + by,
-    '−': start - by,
-    '×': start * by,
-    '÷': start / by,
-  };
-  return shown.includes(start) && results[move.charAt(0)] === option;
+/** Works through operations such as `×2` from left to right. */
+const resultOf = (start: number, operations: string[]) =>
+  operations.reduce((value, operation) => {
+    const by = Number(operation.slice(1));
+    const results: Record<string, number> = {
+      '+': value + by,
+      '−': value - by,
+      '×': value * by,
+      '÷': value / by,
+    };
+    return results[operation.charAt(0)] ?? NaN;
+  }, start);
+
+const isResult: Claim = ({ shown, option }, from, move) =>
+  shown.includes(+from) && resultOf(+from, [move]) === option;
+
+/** The sum starts from the option and is right at each stage, and only the key reaches `needed`. */
+const failsCheck: Claim = ({ key, option }, sum, needed) => {
+  const operations = sum.match(/[+−×÷]\d+/g) ?? [];
+  const stages = operations.map(
+    (operation, at) => `${operation}=${resultOf(option, operations.slice(0, at + 1))}`
+  );
+  return sum === option + stages.join('') && resultOf(key, operations) === +needed;
 };
 
 const isJump: Claim = ({ sources, option }, from, size) =>
@@ -58,15 +72,6 @@ const isJumpSeenElsewhere: Claim = (choice, from, size) =>
   choice.shown.some((number) => choice.shown.includes(number + +size));
 
 const weightOf = ({ sight }: Choice, load: string) => levelWeights(sight.text)[0]?.[load] ?? NaN;
-
-/** What the side without the gap comes to. */
-function totalNeeded({ arrangement, text }: Sight): number {
-  const side =
-    arrangement === 'whole'
-      ? text.split('|').at(-1)
-      : text.split('=').find((pan) => !pan.includes(GAP));
-  return sumOf(numbersIn(side ?? ''), (number) => number);
-}
 
 const CLAIMS: Record<keyof typeof quantitativeSlips, Claim> = {
   offByOne: offBy(1),
@@ -98,8 +103,7 @@ const CLAIMS: Record<keyof typeof quantitativeSlips, Claim> = {
   },
   leftOut: ({ shown, key, option }, number) =>
     shown.includes(+number) && Math.abs(option - key) === +number,
-  wrongTotal: ({ sight, key, option }, made, needed) =>
-    totalNeeded(sight) === +needed && +made - +needed === option - key,
+  failsCheck,
   countedOnce({ sight, option }) {
     const [top, ...base] = numbersIn(filledWith(sight, option));
     return sight.arrangement === 'pyramid' && top === sumOf(base, (number) => number);

@@ -43,7 +43,7 @@ function teachAnalogy(numbers: number[], examples: Link[], into: Link, keyTile: 
     ];
     return { ...opening, steps, summary: phrasesOf(steps.slice(into.move.length - 1)) };
   }
-  const steps = [rule('afterArrow'), picturedLanding(numbers, into, keyTile)];
+  const steps = [rule('afterArrow'), picturedLanding(into, keyTile)];
   return {
     ...opening,
     steps: [counting(numbers, into.to), ...steps],

@@ -1,15 +1,15 @@
-import { distinct, sumOf, upTo } from '@/services/collections';
+import { sumOf, upTo } from '@/services/collections';
 import type { Dice } from '@/services/random';
+import { optionsFrom } from './options';
 import { answerOf, type Lure, type Puzzle, type Slip } from './puzzle';
+import { remembered } from './remembered';
 
 /** How many sets of options compete, and how many stems compete to fit each option. */
-const SETS_TRIED = 5;
+const SETS_TRIED = 3;
 const STEMS_TRIED = 8;
 
 /** The puzzles of one group at one difficulty, by their answer. */
 export type Stock = ReadonlyMap<number, Puzzle[]>;
-
-const knownSlips = new WeakMap<Puzzle, Map<number, Slip>>();
 
 function nearMisses(answer: number): Lure[] {
   const byOne: Lure[] = [
@@ -21,25 +21,25 @@ function nearMisses(answer: number): Lure[] {
     : byOne;
 }
 
-function slipsOf(puzzle: Puzzle): Map<number, Slip> {
-  let slips = knownSlips.get(puzzle);
-  if (!slips) {
-    const lures = [...puzzle.lures(), ...nearMisses(answerOf(puzzle))].reverse();
-    slips = new Map(lures.map(([value, ...slip]) => [value, slip]));
-    slips.delete(answerOf(puzzle));
-    knownSlips.set(puzzle, slips);
-  }
-  return slips;
+const luresOf = (puzzle: Puzzle) =>
+  [...puzzle.lures(), ...nearMisses(answerOf(puzzle))].filter(
+    ([value]) => value !== answerOf(puzzle)
+  );
+
+export function slipFor(puzzle: Puzzle, option: number): Slip {
+  const lure = luresOf(puzzle).find(([value]) => value === option);
+  if (!lure)
+    return puzzle.otherwise?.(option) ?? ['estimate', option > answerOf(puzzle) ? '+' : '−'];
+  const [, ...slip] = lure;
+  return slip;
 }
 
-export const slipFor = (puzzle: Puzzle, option: number): Slip =>
-  slipsOf(puzzle).get(option) ??
-  puzzle.otherwise?.(option) ?? ['estimate', option > answerOf(puzzle) ? '+' : '−'];
-
 /** A point for each option that a real mistake leads to, and one for each kind of mistake. */
-function temptation(puzzle: Puzzle, options: number[]): number {
-  const kinds = options.flatMap((option) => slipsOf(puzzle).get(option)?.[0] ?? []);
-  return kinds.length + distinct(kinds).length;
+function temptation(lures: Lure[], options: number[]): number {
+  const kinds = options
+    .map((option) => lures.find(([value]) => value === option)?.[1])
+    .filter(Boolean);
+  return kinds.length + new Set(kinds).size;
 }
 
 function bestOf<T>(items: T[], scoreOf: (item: T) => number): T | undefined {
@@ -58,33 +58,24 @@ export function dealOptionsFirst(
   count: number,
   isUnused: (puzzle: Puzzle) => boolean
 ) {
-  const shortlists = new Map<number, Puzzle[]>();
-  function stemsFor(answer: number): Puzzle[] {
-    if (!shortlists.has(answer))
-      shortlists.set(answer, dice.sample(stock.get(answer) ?? [], STEMS_TRIED).filter(isUnused));
-    return shortlists.get(answer)!;
-  }
+  const stemsFor = remembered((answer: number) =>
+    dice.sample(stock.get(answer) ?? [], STEMS_TRIED).filter(isUnused)
+  );
+  const lures = remembered(luresOf);
   const answers = [...stock.keys()];
-
-  function optionsAround(model: Puzzle): number[] {
-    const centre = answerOf(model);
-    const nearest = [...answers].sort((a, b) => Math.abs(a - centre) - Math.abs(b - centre));
-    const options: number[] = [];
-    for (const option of distinct([
-      centre,
-      ...dice.shuffle([...slipsOf(model).keys()]),
-      ...nearest,
-    ])) {
-      if (options.length < count && stemsFor(option).length > 0) options.push(option);
-    }
-    return options;
-  }
+  const canBeKey = (answer: number) => stemsFor(answer).length > 0;
 
   const bestStem = (key: number, options: number[]) =>
-    bestOf(stemsFor(key), (puzzle) => temptation(puzzle, options))!;
+    bestOf(stemsFor(key), (puzzle) => temptation(lures(puzzle), options))!;
   const sets = upTo(SETS_TRIED)
-    .map(() => optionsAround(dice.pick(stock.get(dice.pick(answers))!)))
+    .map(() => {
+      const model = dice.pick(stock.get(dice.pick(answers))!);
+      const wishes = [answerOf(model), ...dice.shuffle(lures(model).map(([value]) => value))];
+      return optionsFrom(wishes, count, answers, canBeKey);
+    })
     .filter(({ length }) => length === count);
-  const options = bestOf(sets, (set) => sumOf(set, (key) => temptation(bestStem(key, set), set)));
+  const options = bestOf(sets, (set) =>
+    sumOf(set, (key) => temptation(lures(bestStem(key, set)), set))
+  );
   return options && { options, puzzle: bestStem(dice.pick(options), options) };
 }

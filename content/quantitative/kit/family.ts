@@ -9,22 +9,26 @@ import type { Draft, Family, Group } from '../../engine/types';
 import { LARGEST } from '../gates/range';
 import { dealOptionsFirst, slipFor } from './deal';
 import { phrasesOf } from './lesson';
+import { isCountable } from './moves';
 import { answerOf, type Presentation, type Puzzle, type Recipe, type Rule } from './puzzle';
 
-const INVENTIONS = 3000;
+/** Random puzzles tried for each rule: enough that most numbers in range are some stem's answer. */
+const INVENTIONS = 1500;
+
+/** After this many tries with nothing new, a small rule has given nearly all that it has. */
+const STALE_AFTER = 100;
 
 /** Whether a grade may still ask this stem. */
 type IsUnasked = (grade: Grade, stem: string) => boolean;
 
 function puzzlesOf(rule: Rule, dice: Dice, largest: number): Puzzle[] {
   const puzzles = new Map<string, Puzzle>();
-  for (let tries = 0; tries < INVENTIONS; tries++) {
-    const puzzle = rule.invent(dice);
-    if (
-      puzzle.numbers.every((number) => Number.isInteger(number) && number >= 1 && number <= largest)
-    ) {
+  for (let tries = 0, stale = 0; tries < INVENTIONS && stale < STALE_AFTER; tries++) {
+    const [puzzle, found] = [rule.invent(dice), puzzles.size];
+    if (puzzle.numbers.every((number) => isCountable(number) && number <= largest)) {
       puzzles.set(`${puzzle.numbers.join()} ${puzzle.gap}`, puzzle);
     }
+    stale = puzzles.size > found ? 0 : stale + 1;
   }
   return [...puzzles.values()];
 }

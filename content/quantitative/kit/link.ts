@@ -1,7 +1,17 @@
 import type { Step } from '@/services/bank/question';
 import { highlight } from '@/services/figures/highlights';
 import { say, told } from './lesson';
-import { labelOf, moved, scales, shiftBy, undone, workingOf, type Move } from './moves';
+import {
+  isCountable,
+  labelOf,
+  moved,
+  scales,
+  shiftBy,
+  undone,
+  unroll,
+  workingOf,
+  type Move,
+} from './moves';
 import type { Lure, Slip } from './puzzle';
 
 /** A move that leads from one cell of a stem to another. */
@@ -40,13 +50,8 @@ export const landing = (numbers: number[], link: Link): Step =>
     highlight.answer()
   );
 
-export const picturedLanding = (numbers: number[], link: Link, keyTile: string): Step =>
-  told(
-    say('needs', keyTile),
-    hopAlong(link),
-    highlight.tag(link.to, numbers[link.to]!),
-    highlight.answer()
-  );
+export const picturedLanding = (link: Link, keyTile: string): Step =>
+  told(say('needs', keyTile), hopAlong(link), highlight.answer());
 
 /** A lure that is one wrong sum on a number of the stem. */
 export const lureBy = (
@@ -59,7 +64,9 @@ export const copyOf = (number: number): Lure => [number, 'copied', number];
 
 /** The ways to go wrong in making one move. */
 export function moveLures(start: number, move: Move): Lure[] {
-  if (move.length > 1) return move.map((operation) => lureBy('halfRule', start, [operation]));
+  if (move.length > 1) {
+    return [...move.map((operation) => lureBy('halfRule', start, [operation])), copyOf(start)];
+  }
   const [sign, by] = move[0]!;
   const reversed = moved(start, undone(move));
   const lures: Lure[] = [
@@ -88,11 +95,20 @@ export function borrowedJump(
   return [start + Math.sign(into.to - into.from) * jump, slip, start, Math.abs(jump)];
 }
 
-/** Only a move that adds or takes away has a size to compare with. */
+/** Puts an option through the move that takes the answer to a number already known. */
+export function failedCheck(answer: number, check: Move, option: number): Slip | undefined {
+  const results = unroll(
+    option,
+    check.map((operation) => [operation])
+  );
+  return results.every(isCountable)
+    ? ['failsCheck', workingOf(option, check), moved(answer, check)]
+    : undefined;
+}
+
 export function misjudgedJump(numbers: number[], link: Link, option: number): Slip | undefined {
   const [start, jump] = [numbers[link.from]!, jumpOf(numbers, link)];
   if ((option - start) * jump < 0) return ['wrongWay', start, option > start ? '+' : '−'];
-  return scales(link.move)
-    ? undefined
-    : ['jumpSize', start, Math.abs(option - start), Math.abs(jump)];
+  if (scales(link.move)) return failedCheck(numbers[link.to]!, undone(link.move), option);
+  return ['jumpSize', start, Math.abs(option - start), Math.abs(jump)];
 }

@@ -14,6 +14,8 @@ export function operate(value: number, [sign, by]: Operation): number {
   return sign === '×' ? value * by : value / by;
 }
 
+export const isCountable = (number: number) => Number.isInteger(number) && number >= 1;
+
 export const moved = (value: number, move: Move) => move.reduce(operate, value);
 
 export const shiftBy = (amount: number): Move => [amount < 0 ? ['−', -amount] : ['+', amount]];

@@ -48,8 +48,8 @@ function seriesLures({ numbers, known, into }: Chain): Lure[] {
   const besideSource = known.filter(({ from, to }) => from === into.from || to === into.from);
   return [
     ...besideSource.map((link) => borrowedJump(slip, numbers, into, link)),
-    ...moveLures(numbers[into.from]!, into.move),
     ...numbers.slice(into.to + 1, into.to + 2).map(copyOf),
+    ...moveLures(numbers[into.from]!, into.move),
   ];
 }
 
@@ -71,11 +71,11 @@ export function seriesPuzzle({ start, moves, gap, effort, teach }: SeriesPlan): 
 }
 
 /** The lesson of a series whose every move is the same. */
-export const teachOneMove: SeriesPlan['teach'] = ({ numbers, known, into }) => ({
+export const teachOneMove: SeriesPlan['teach'] = ({ numbers, links, known, into }) => ({
   hint: jumpHint(say('hintJump'), known),
   steps: [
     firstJump(numbers, known[0]!),
-    told(say('eachTime', labelOf(known[0]!.move)), ...known.map(hopAlong)),
+    told(say('eachTime', labelOf(known[0]!.move)), ...links.map(hopAlong)),
     landing(numbers, into),
   ],
 });

@@ -4,8 +4,8 @@ import type { Load } from '@/services/figures/quantitative/names';
 import type { Dice } from '@/services/random';
 import { inEnglish, inSpanish } from '@/services/wording/quantitative/arithmetic';
 import { say, told } from './lesson';
-import { copyOf } from './link';
-import { labelOf, operate, type Operation } from './moves';
+import { copyOf, failedCheck } from './link';
+import { labelOf, operate, type Move, type Operation } from './moves';
 import { arranged, numeralsIn } from './presentations';
 import type { Lure, Rule } from './puzzle';
 
@@ -20,6 +20,8 @@ interface Weighing {
   /** The numbers on the pans, in the order of the pattern's `#` places. */
   weights: number[];
   answer: number;
+  /** Leads from the answer to a weight that the balances give. */
+  check: Move;
   effort: number;
   lures(): Lure[];
   /** The answer drops into the gap during the last one. */
@@ -83,12 +85,13 @@ export function weighingRule({ name, scenes, balances, asked, invent }: Weighing
     shownAs: arranged(pattern, numeralsIn(...scenes)),
     invent(dice) {
       const weighing = invent(dice);
-      const { weights, answer, effort } = weighing;
+      const { weights, answer, check, effort } = weighing;
       return {
         numbers: [...weights, answer],
         gap: weights.length,
         effort,
         lures: () => [...weighing.lures(), ...weights.map(copyOf)],
+        otherwise: (option) => failedCheck(answer, check, option),
         teach: () => teach(weighing),
       };
     },

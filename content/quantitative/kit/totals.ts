@@ -1,8 +1,8 @@
 import { upTo } from '@/services/collections';
 import type { Dice } from '@/services/random';
-import { copyOf, lureBy } from './link';
-import { totalOf } from './moves';
-import type { Lure, Slip } from './puzzle';
+import { copyOf, failedCheck, lureBy } from './link';
+import { shiftBy, totalOf } from './moves';
+import type { Lure } from './puzzle';
 
 /** Different whole numbers from `min` to `max`, in random order. */
 export function differentNumbers(dice: Dice, count: number, min: number, max: number): number[] {
@@ -42,9 +42,7 @@ export function totalLures(opposite: number[], beside: number[]): Lure[] {
   ];
 }
 
-export const missedTotal = (
-  opposite: number[],
-  beside: number[],
-  option: number
-): Slip | undefined =>
-  beside.length > 0 ? ['wrongTotal', totalOf(beside) + option, totalOf(opposite)] : undefined;
+export const missedTotal = (opposite: number[], beside: number[], option: number) =>
+  beside.length > 0
+    ? failedCheck(totalOf(opposite) - totalOf(beside), shiftBy(totalOf(beside)), option)
+    : undefined;

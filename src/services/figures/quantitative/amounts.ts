@@ -8,8 +8,8 @@ import { outlined, segment, slab, solid, stroked } from './pen';
 /** Dice faces and their kin, as places 0 to 8 of a three by three square. */
 const FACES = ['4', '26', '246', '0268', '02468', '023568', '0234568', '01235678', '012345678'];
 
-/** How many stars stand in each row. They are never arranged like the dots. */
-const STAR_ROWS = ['1', '2', '12', '121', '23', '123', '232', '323', '333', '343'];
+/** How many stars stand in each row. They stand unlike the dots, so matching the two takes counting. */
+const STAR_ROWS = ['1', '2', '12', '121', '23', '123', '232', '323', '234', '343'];
 
 const inCentredRows = (rows: string, across: number, down: number) =>
   [...rows].flatMap((length, row) =>
@@ -36,7 +36,7 @@ function stars(count: number): PathShape[] {
         return [x + radius * Math.sin(angle), y + 1 - radius * Math.cos(angle)];
       })
     );
-  return [solid(inCentredRows(STAR_ROWS[count - 1]!, count === 10 ? 23.5 : 29, 28).map(star))];
+  return [solid(inCentredRows(STAR_ROWS[count - 1]!, count > 8 ? 23.5 : 29, 28).map(star))];
 }
 
 /** Blocks sit a little askew, which makes each one easy to point at. */

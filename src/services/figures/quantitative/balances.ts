@@ -1,7 +1,7 @@
 import { palette } from '@/theme/palette';
 import { inChunks } from '../../collections';
 import { listOf } from '../../wording/grammar';
-import { boxPath, centreOf, circlePath, linePath } from '../paths';
+import { centreOf, circlePath, linePath } from '../paths';
 import {
   GAP,
   TILE,
@@ -15,6 +15,7 @@ import { nameLoad, type Load } from './names';
 import {
   INK,
   outlined,
+  panels,
   peak,
   sceneOf,
   segment,
@@ -106,6 +107,9 @@ const balanceStem = (frame: Frame): StemKind => ({
     const width = regions[regions.length - 1]!.x + panWidth;
     const height = frame.above + panHeight + frame.below;
     const line = asked ? askedLine(asked, width / 2, height + 20) : { cells: [], signs: [] };
+    const planks = regions
+      .filter((_, at) => pans[at]!.length > across)
+      .map(({ x, y }) => slab(x + 20, y + size + 3, panWidth - 40, 7, 3.5));
     const weights = things.filter(({ image }) => image?.startsWith('n:'));
     return sceneOf(
       width,
@@ -113,11 +117,8 @@ const balanceStem = (frame: Frame): StemKind => ({
       [...regions, ...things, ...line.cells],
       [
         ...inChunks(regions, 2).flatMap(([left, right]) => frame.draw(left!, right!)),
-        outlined(
-          weights.map((cell) => boxPath(cell, 10)),
-          palette.page
-        ),
-        solid(line.signs),
+        panels(weights, 10),
+        solid([...planks, ...line.signs]),
       ]
     );
   },

@@ -3,7 +3,8 @@ import { inChunks, upTo } from '../../collections';
 import { centreOf, circlePath, polygonPath, type Point } from '../paths';
 import { TILE, type Cell, type PathShape, type StemKind, type StemLayout } from '../types';
 import {
-  discAround,
+  discIn,
+  holders,
   outlined,
   pointer,
   sceneOf,
@@ -13,7 +14,6 @@ import {
   squareCell,
   stroked,
   WASH,
-  withoutGap,
 } from './pen';
 
 const TALLEST = 330;
@@ -90,12 +90,11 @@ export const pairStems: Record<string, StemKind> = {
     solid(levels.map((y) => circlePath([left + 98, y], 6))),
   ]),
   cards: sideBySide(true, (cells) => [
-    outlined(starts(cells).map(({ x }) => slab(x - 9, 1, 118, 282, 22))),
-  ]),
-  drops: sideBySide(false, (cells) => [
-    outlined(
-      withoutGap(cells).map((cell) => discAround(cell, 3)),
-      palette.page
+    stroked(
+      starts(cells).map(({ x }) => slab(x - 8, 2, 116, 280, 22)),
+      6,
+      palette.sunny
     ),
   ]),
+  drops: sideBySide(false, (cells) => [holders(cells, discIn)]),
 };

@@ -39,8 +39,7 @@ export const peak = (x: number, baseY: number, width: number, rise: number) =>
     [x + width / 2, baseY],
   ])}Z`;
 
-export const discAround = (box: Box, margin: number) =>
-  circlePath(centreOf(box), box.width / 2 + margin);
+export const discIn = (box: Box) => circlePath(centreOf(box), box.width / 2);
 
 export const pointer = (from: Point, tip: Point) =>
   linePath([from, tip]) + arrowheadPath(from, tip, 14);
@@ -56,7 +55,12 @@ export const squareCell = (
   framed = false
 ): Cell => ({ x, y, width: size, height: size, image, framed: framed || image === GAP });
 
-export const withoutGap = (cells: Cell[]) => cells.filter(({ image }) => image !== GAP);
+/** Outlines for all cells but the gap. They are quiet and unfilled, so that a lit cell stands out. */
+export const holders = (cells: Cell[], outline: (cell: Cell) => string) =>
+  stroked(cells.filter(({ image }) => image !== GAP).map(outline), 3, palette.outline);
+
+export const panels = (cells: Cell[], radius: number) =>
+  holders(cells, (cell) => boxPath(cell, radius));
 
 /** Only pictured amounts are compared by size. */
 export const sceneOf = (

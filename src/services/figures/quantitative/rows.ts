@@ -1,10 +1,12 @@
 import { palette } from '@/theme/palette';
 import { gridStem } from '../grid';
-import { boxPath, centreOf, circlePath } from '../paths';
+import { centreOf, circlePath } from '../paths';
 import { TILE, type Cell, type PathShape, type StemKind } from '../types';
 import {
-  discAround,
+  discIn,
+  holders,
   outlined,
+  panels,
   peak,
   pointer,
   sceneOf,
@@ -13,8 +15,6 @@ import {
   solid,
   squareCell,
   stroked,
-  WASH,
-  withoutGap,
 } from './pen';
 
 const WIDEST = 640;
@@ -54,9 +54,6 @@ function rowStem(margins: Margins, decorate: (row: Row) => PathShape[]): StemKin
   };
 }
 
-const panels = (cells: Cell[], radius: number) =>
-  outlined(withoutGap(cells).map((cell) => boxPath(cell, radius)));
-
 const train = rowStem({ left: 78, below: 24 }, ({ cells, middles, size, foot, width }) => {
   const axles = [18, 52, ...middles.flatMap((x) => [x - size / 4, x + size / 4])];
   return [
@@ -79,19 +76,17 @@ const train = rowStem({ left: 78, below: 24 }, ({ cells, middles, size, foot, wi
   ];
 });
 
-const stones = rowStem(
-  { left: 8, right: 8, above: 24, below: 32, gutter: 10 },
-  ({ cells, middles, size, foot, width }) => [
-    solid([slab(0, 0, width, foot + 32, 30)], WASH),
-    stroked(
-      middles.map((x, at) => `M${x - 16} ${at % 2 ? 12 : foot + 20}q8 -7 16 0t16 0`),
-      3,
-      palette.card
+const stones = rowStem({ below: 20 }, ({ cells, middles, size, foot }) => [
+  stroked(
+    middles.map(
+      (x) =>
+        `M${x - size / 2} ${foot + 12}q${size / 8} 10 ${size / 4} 0${`t${size / 4} 0`.repeat(3)}`
     ),
-    solid(withoutGap(cells).map((cell) => boxPath({ ...cell, y: cell.y + 7 }, size * 0.4))),
-    panels(cells, size * 0.4),
-  ]
-);
+    4
+  ),
+
+  panels(cells, size * 0.36),
+]);
 
 const flags = rowStem({ above: 16, below: 26 }, ({ cells, middles, size, foot, width }) => [
   stroked(
@@ -118,24 +113,18 @@ const houses = rowStem({ above: 38 }, ({ cells, middles, size }) => [
   panels(cells, 3),
 ]);
 
-const balloons = rowStem(
-  { left: 3, right: 3, above: 3, below: 56, gutter: 14 },
-  ({ cells, middles, foot }) => [
-    stroked(
-      middles.map((x) => `M${x} ${foot + 14}q-9 10 0 20t0 20`),
-      2.5,
-      palette.outline
-    ),
-    solid(middles.map((x) => peak(x, foot + 14, 18, 14))),
-    outlined(
-      withoutGap(cells).map((cell) => discAround(cell, 3)),
-      palette.page
-    ),
-  ]
-);
+const balloons = rowStem({ below: 56 }, ({ cells, middles, foot }) => [
+  stroked(
+    middles.map((x) => `M${x} ${foot + 14}q-9 10 0 20t0 20`),
+    2.5,
+    palette.outline
+  ),
+  solid(middles.map((x) => peak(x, foot + 14, 18, 14))),
+  holders(cells, discIn),
+]);
 
 const caterpillar = rowStem(
-  { left: 68, right: 3, above: 18, below: 16, gutter: 6 },
+  { left: 66, above: 18, below: 16, gutter: 2 },
   ({ cells, middles, size, foot }) => {
     const eyes = foot - size / 2 - 8;
     const legs = middles.flatMap((x) => [x - 12, x + 12]).map((x) => `M${x} ${foot}v14h-6`);
@@ -144,7 +133,7 @@ const caterpillar = rowStem(
         [...legs, segment(22, eyes - 20, 14, eyes - 38), segment(42, eyes - 20, 50, eyes - 38)],
         4
       ),
-      outlined(withoutGap(cells).map((cell) => discAround(cell, 3))),
+      holders(cells, discIn),
       outlined([circlePath([33, eyes + 6], 31)], palette.sunny),
       solid([circlePath([22, eyes], 4), circlePath([44, eyes], 4)], palette.text),
       stroked([`M22 ${eyes + 15}q11 11 22 0`], 3, palette.text),
@@ -161,13 +150,13 @@ const numberLine = rowStem(
       middles.map((x) => circlePath([x, foot + 32], 8)),
       palette.sunny
     ),
-    panels(cells, 22),
+    panels(cells, 8),
   ]
 );
 
 /** `train|tile|tile|…`: one series, read from left to right. */
 export const rowStems: Record<string, StemKind> = {
-  boxes: rowStem({}, ({ cells }) => [panels(cells, 14)]),
+  boxes: rowStem({}, ({ cells }) => [panels(cells, 8)]),
   train,
   stones,
   flags,

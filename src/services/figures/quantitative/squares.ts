@@ -1,19 +1,9 @@
 import type { Language } from '@/i18n/language';
 import { palette } from '@/theme/palette';
 import { gridStem } from '../grid';
-import { boxPath, centreOf, linePath } from '../paths';
+import { boxPath, centreOf, polygonPath } from '../paths';
 import type { Cell, StemKind, StemLayout } from '../types';
-import {
-  discAround,
-  outlined,
-  peak,
-  sceneOf,
-  slab,
-  solid,
-  squareCell,
-  stroked,
-  withoutGap,
-} from './pen';
+import { discIn, holders, peak, sceneOf, segment, slab, solid, squareCell, stroked } from './pen';
 
 /** A place in a pyramid whose number is not shown. */
 export const COVERED = '_';
@@ -30,6 +20,14 @@ const nineCells = (
     squareCell(left + (at % 3) * across, top + Math.floor(at / 3) * down, size, image)
   );
 
+/** A line between two round cells that stops short of both. */
+function thread(from: Cell, to: Cell): string {
+  const [[x1, y1], [x2, y2]] = [centreOf(from), centreOf(to)];
+  const share = (from.width / 2 + 3) / Math.hypot(x2 - x1, y2 - y1);
+  const [dx, dy] = [(x2 - x1) * share, (y2 - y1) * share];
+  return segment(x1 + dx, y1 + dy, x2 - dx, y2 - dy);
+}
+
 const squareStem = (layout: (images: string[]) => StemLayout): StemKind => ({
   layout,
   describe: (images, ...rest) => gridStem.describe(['3', ...images], ...rest),
@@ -38,37 +36,36 @@ const squareStem = (layout: (images: string[]) => StemLayout): StemKind => ({
 /** `board|tile|…`: nine numbers, row by row. */
 export const squareStems: Record<string, StemKind> = {
   board: squareStem((images) => {
-    const cells = nineCells(images, 18, 12, 90, 118, 106);
-    return sceneOf(362, 326, cells, [
-      solid([slab(0, 0, 362, 326, 22)], palette.hairline),
-      outlined(withoutGap(cells).map((cell) => boxPath(cell, 12))),
-    ]);
+    const cells = nineCells(images, 14, 8, 92, 120, 110);
+    const rules = [
+      segment(120, 4, 120, 324),
+      segment(240, 4, 240, 324),
+      segment(4, 109, 356, 109),
+      segment(4, 219, 356, 219),
+    ];
+    return sceneOf(360, 328, cells, [stroked(rules, 7, palette.sunny)]);
   }),
   windows: squareStem((images) => {
     const cells = nineCells(images, 40, 48, 82, 116, 94);
+    // The wall runs counterclockwise, so the windows are holes in it.
+    const wall = polygonPath([
+      [18, 38],
+      [18, 328],
+      [376, 328],
+      [376, 38],
+    ]);
     return sceneOf(394, 330, cells, [
-      outlined([slab(18, 38, 358, 290, 3)], palette.sunny),
+      solid([wall, ...cells.map((cell) => boxPath(cell, 8))], palette.sunny),
       solid([peak(197, 39, 394, 39)]),
-      outlined(withoutGap(cells).map((cell) => boxPath(cell, 6))),
     ]);
   }),
   net: squareStem((images) => {
-    const cells = nineCells(images, 4, 4, 86, 132, 117);
-    const threads = [
-      [0, 2],
-      [3, 5],
-      [6, 8],
-      [0, 6],
-      [1, 7],
-      [2, 8],
-    ].map((ends) => linePath(ends.map((at) => centreOf(cells[at]!))));
-    return sceneOf(358, 328, cells, [
-      stroked(threads, 4),
-      outlined(
-        withoutGap(cells).map((cell) => discAround(cell, 3)),
-        palette.page
-      ),
+    const cells = nineCells(images, 0, 0, 92, 134, 118);
+    const threads = cells.flatMap((cell, at) => [
+      ...(at % 3 > 0 ? [thread(cells[at - 1]!, cell)] : []),
+      ...(at >= 3 ? [thread(cells[at - 3]!, cell)] : []),
     ]);
+    return sceneOf(360, 328, cells, [stroked(threads, 5), holders(cells, discIn)]);
   }),
 };
 
@@ -101,31 +98,32 @@ const pyramidStem = (layout: (images: string[]) => StemLayout): StemKind => ({
       .join(' '),
 });
 
-const holders = (cells: Cell[], outline: (cell: Cell) => string) => [
-  outlined(cells.filter(({ image }) => image !== null).map(outline)),
-  outlined(cells.filter(({ image }) => image === null).map(outline), palette.sunny),
-];
+const covers = (cells: Cell[], outline: (cell: Cell) => string) =>
+  solid(cells.filter(({ image }) => image === null).map(outline), palette.sunny);
+
+const brickAround = ({ x, y }: Cell) => slab(x - 28, y - 6, 144, 100, 10);
 
 /** `bricks|top|middle|middle|bottom|bottom|bottom`. */
 export const pyramidStems: Record<string, StemKind> = {
   bricks: pyramidStem((images) => {
     const cells = pyramidCells(images, 150, 106);
-    return sceneOf(
-      450,
-      312,
-      cells,
-      holders(cells, ({ x, y }) => slab(x - 28, y - 6, 144, 100, 10))
-    );
+    return sceneOf(450, 312, cells, [
+      covers(cells, brickAround),
+      stroked(cells.map(brickAround), 3, palette.outline),
+    ]);
   }),
   bubbles: pyramidStem((images) => {
     const cells = pyramidCells(images, 140, 114);
-    const stalks = [
-      [3, 0, 5],
-      [1, 4, 2],
-    ].map((path) => linePath(path.map((at) => centreOf(cells[at]!))));
+    const tiers = tiersOf(cells);
+    const stalks = tiers.flatMap((tier, depth) =>
+      tier.flatMap((cell, at) =>
+        (tiers[depth + 1] ?? []).slice(at, at + 2).map((below) => thread(cell, below))
+      )
+    );
     return sceneOf(420, 328, cells, [
-      stroked(stalks, 4),
-      ...holders(withoutGap(cells), (cell) => discAround(cell, 4)),
+      stroked(stalks, 5),
+      covers(cells, discIn),
+      holders(cells, discIn),
     ]);
   }),
 };

@@ -12,6 +12,11 @@ const ORDERS: Bilingual<Record<string, string>> = {
   es: { '+': 'suma', '−': 'resta', '×': 'multiplica por', '÷': 'divide entre' },
 };
 
+const COMPARISONS: Bilingual<Record<string, string>> = {
+  en: { '+': 'more', '−': 'fewer' },
+  es: { '+': 'más', '−': 'menos' },
+};
+
 /** Phrases store arithmetic as signs. A voice needs it as words. */
 function wordsIn(language: Language) {
   const makes = (result: string) => (language === 'en' ? 'is' : result === '1' ? 'es' : 'son');
@@ -35,6 +40,8 @@ function wordsIn(language: Language) {
       const [kind, count] = tile.split(':');
       return nameAmount(kind as AmountKind, Number(count), language);
     },
+    /** `+2` is "2 more". */
+    moreOrFewer: (move: string) => `${move.slice(1)} ${COMPARISONS[language][move.charAt(0)]}`,
     list: (items: string[]) => listOf(items, language),
     load: (load: string) => nameLoad(load, language),
   };

@@ -129,7 +129,7 @@ export const quantitativeSlips = {
   notShared: {
     say: {
       en: (count, load) => `That is the weight of ${count} ${en.load(load)}s, not of one.`,
-      es: (count, load) => `Eso pesan ${count} ${es.load(load)}s, no uno solo.`,
+      es: (count, load) => `Eso es lo que pesan ${count} ${es.load(load)}s, no uno solo.`,
     },
     habit: {
       en: 'Gives the weight of several shapes instead of one.',
@@ -139,7 +139,7 @@ export const quantitativeSlips = {
   otherShape: {
     say: {
       en: (load) => `That is what one ${en.load(load)} weighs. Look at what is asked.`,
-      es: (load) => `Eso pesa un ${es.load(load)}. Fíjate en qué se pregunta.`,
+      es: (load) => `Eso es lo que pesa un ${es.load(load)}. Fíjate en qué se pregunta.`,
     },
     habit: { en: 'Gives the weight of the wrong shape.', es: 'Da el peso de otra figura.' },
   },
@@ -172,14 +172,14 @@ export const quantitativeSlips = {
     },
     habit: { en: 'Misjudges the size of the jump.', es: 'Calcula mal el tamaño del salto.' },
   },
-  wrongTotal: {
+  failsCheck: {
     say: {
-      en: (made, needed) => `With that, it adds up to ${made} instead of ${needed}.`,
-      es: (made, needed) => `Con eso, la suma da ${made} en vez de ${needed}.`,
+      en: (sum, needed) => `Check it: ${en.working(sum)}, not ${needed}.`,
+      es: (sum, needed) => `Compruébalo: ${es.working(sum)}, no ${needed}.`,
     },
     habit: {
-      en: 'Picks a part without checking the total.',
-      es: 'Elige una parte sin comprobar el total.',
+      en: 'Chooses a number without checking that it works.',
+      es: 'Elige un número sin comprobar que funciona.',
     },
   },
   estimate: {
@@ -188,8 +188,8 @@ export const quantitativeSlips = {
       es: (side) => `Eso es ${side === '+' ? 'más' : 'menos'} de lo que va en la casilla vacía.`,
     },
     habit: {
-      en: 'Chooses an amount without checking it in the puzzle.',
-      es: 'Elige una cantidad sin comprobarla en el ejercicio.',
+      en: 'Estimates instead of counting or working it out.',
+      es: 'Calcula a ojo en vez de contar o hacer la cuenta.',
     },
   },
 } satisfies Record<string, SlipWording>;
