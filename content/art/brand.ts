@@ -32,7 +32,6 @@ export const BRAND_IMAGES: Record<string, Sharp> = {
   'mascot.webp': kangaroo('pondering', 512).webp(WEBP),
   'mascot-cheer.webp': kangaroo('cheering', 512).webp(WEBP),
   'icon.png': appIcon(1024),
-  'favicon.png': appIcon(48),
   'adaptive-foreground.png': kangaroo('portrait', 1024, LAUNCHER_SHARE).png(PNG),
   'adaptive-monochrome.png': kangaroo('silhouette', 1024, LAUNCHER_SHARE).png(PNG),
   'splash.png': kangaroo('pondering', 1024).png(PNG),

@@ -1,0 +1,48 @@
+import initSqlJs from 'sql.js';
+
+const engine = initSqlJs();
+
+/** Real SQLite on a file held in memory. Opening it again is a restart: only what was committed remains. */
+export function memoryDatabase(bytes = undefined) {
+  let sqlite;
+  let generation = 0;
+
+  const file = {
+    keptFiles: [],
+    /** Called before every statement; it may throw to make that statement fail. */
+    beforeStatement: (_statement) => {},
+
+    /** Reads the file directly, past the app. */
+    rows(statement, values = []) {
+      const [result] = sqlite.exec(statement, values);
+      return (result?.values ?? []).map((row) =>
+        Object.fromEntries(row.map((value, at) => [result.columns[at], value]))
+      );
+    },
+
+    async open() {
+      const { Database } = await engine;
+      sqlite = new Database(sqlite ? sqlite.export() : bytes);
+      const opened = ++generation;
+      const guarded =
+        (run) =>
+        async (statement, values = undefined) => {
+          if (opened !== generation) throw new Error('The connection is closed');
+          file.beforeStatement(statement);
+          return run(statement, values);
+        };
+      return {
+        all: guarded(file.rows),
+        run: guarded((statement, values) => void sqlite.run(statement, values)),
+        script: guarded((statements) => void sqlite.exec(statements)),
+        close: async () => {},
+      };
+    },
+
+    async setAside() {
+      file.keptFiles.push(sqlite.export());
+      sqlite = bytes = undefined;
+    },
+  };
+  return file;
+}

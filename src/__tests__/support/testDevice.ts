@@ -1,0 +1,38 @@
+import { recordingSpeech } from '../../../dev/standIns/recordingSpeech';
+import { memoryDatabase } from './memoryDatabase';
+import { bankFile } from './shippedBank';
+
+/** A clock that moves only when told to. `setDate` leaves the monotonic time alone. */
+export function testClock(start = '2027-03-10T15:00:00Z') {
+  let date = new Date(start).getTime();
+  let elapsed = 0;
+  return {
+    now: () => new Date(date),
+    elapsed: () => elapsed,
+    setDate: (to) => void (date = new Date(to).getTime()),
+    advance(milliseconds) {
+      date += milliseconds;
+      elapsed += milliseconds;
+    },
+  };
+}
+
+export function testDevice(changes = {}) {
+  const { engine, recording } = recordingSpeech();
+  return {
+    recording,
+    database: memoryDatabase(),
+    speech: engine,
+    clock: testClock(),
+    languageCode: 'en',
+    vibrate: jest.fn(async () => {}),
+    keepAwake: () => () => {},
+    watchForeground: () => () => {},
+    loadPager:
+      async () =>
+      ({ index, pages }) =>
+        pages[index],
+    loadBankFile: async (name) => bankFile(name),
+    ...changes,
+  };
+}

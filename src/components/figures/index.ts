@@ -1,0 +1,2 @@
+export { QuestionBoard } from './QuestionBoard';
+export { TileView } from './TileView';

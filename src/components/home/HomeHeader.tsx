@@ -1,0 +1,48 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useLearner } from '@/hooks/useLearner';
+import { useStrings } from '@/hooks/useStrings';
+import { commonStrings } from '@/i18n/common';
+import { homeStrings } from '@/i18n/home';
+import { useStack } from '@/navigation/routes';
+import { palette } from '@/theme';
+import { LearnerAvatar } from '../learners';
+import { Copy, Disc, Tag } from '../primitives';
+import { GearButton } from './GearButton';
+
+export function HomeHeader() {
+  const stack = useStack();
+  const learner = useLearner();
+  const { grade } = useStrings(commonStrings);
+  const { hello, switchLearner } = useStrings(homeStrings);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={switchLearner}
+        onPress={() => stack.goBack()}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <LearnerAvatar avatar={learner.avatar} size={60} />
+        <View style={styles.swap}>
+          <Disc size={24} color={palette.card}>
+            <ArrowLeftRight color={palette.text} size={14} />
+          </Disc>
+        </View>
+      </Pressable>
+      <View style={styles.greeting}>
+        <Copy variant="title" role="heading">
+          {hello(learner.name)}
+        </Copy>
+        <Tag label={grade(learner.grade)} />
+      </View>
+      <GearButton />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  swap: { position: 'absolute', right: -4, bottom: -2 },
+  greeting: { flex: 1, gap: 2, alignItems: 'flex-start' },
+});

@@ -1,0 +1,50 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useStrings } from '@/hooks/useStrings';
+import { learnerStrings } from '@/i18n/learners';
+import { palette, radius, space, tones, typeScale } from '@/theme';
+import { Copy } from '../primitives';
+
+interface NameFieldProps {
+  ref: Ref<TextInput>;
+  name: string;
+  problem: string | null;
+  onChange: (name: string) => void;
+}
+
+export function NameField({ ref, name, problem, onChange }: NameFieldProps) {
+  const strings = useStrings(learnerStrings);
+  return (
+    <>
+      <TextInput
+        ref={ref}
+        aria-label={strings.name}
+        value={name}
+        onChangeText={onChange}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        style={[styles.field, !!problem && styles.refused]}
+      />
+      {problem && (
+        <Copy variant="label" role="alert" aria-live="polite" color={tones.wrong.strong}>
+          {problem}
+        </Copy>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    ...typeScale.heading,
+    minHeight: 52,
+    paddingHorizontal: space.snug,
+    borderWidth: 2,
+    borderRadius: radius.md,
+    borderColor: palette.outline,
+    color: palette.text,
+  },
+  refused: { borderColor: tones.wrong.strong },
+});

@@ -1,0 +1,2 @@
+export { AvatarChoices } from './AvatarChoices';
+export { NameField } from './NameField';

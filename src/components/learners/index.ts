@@ -1,0 +1,3 @@
+export { AppLanguageChoices } from './AppLanguageChoices';
+export { LearnerAvatar } from './LearnerAvatar';
+export { LearnerCard } from './LearnerCard';

@@ -1,0 +1,2 @@
+export { Arrive } from './Arrive';
+export { Glide } from './Glide';

@@ -1,0 +1,1 @@
+export { ParentChallenge } from './ParentChallenge';

@@ -1,0 +1,34 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStrings } from '@/hooks/useStrings';
+import { playerStrings } from '@/i18n/player';
+import { space } from '@/theme';
+import { Copy, PillButton } from '../primitives';
+
+export function HintPanel({ hint, onAsk }: { hint: string | null; onAsk: () => void }) {
+  const strings = useStrings(playerStrings);
+  return (
+    <ScrollView nestedScrollEnabled contentContainerStyle={styles.panel}>
+      <PillButton
+        label={strings.hint}
+        icon={Lightbulb}
+        look="soft"
+        onPress={onAsk}
+        style={styles.button}
+      />
+      <Copy aria-live="polite" testID="hint" centered>
+        {hint}
+      </Copy>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    alignItems: 'center',
+    gap: space.snug,
+    paddingTop: space.lg,
+    paddingHorizontal: space.md,
+  },
+  button: { paddingHorizontal: space.lg },
+});

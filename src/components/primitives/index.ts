@@ -1,0 +1,14 @@
+export { Art, mascotFiles } from './Art';
+export { Choices } from './Choices';
+export { Copy } from './Copy';
+export { Disc, IconDisc } from './IconDisc';
+export { LinkCard } from './LinkCard';
+export { Loading, Notice } from './Notice';
+export { Backdrop, Page, usePageColumn } from './Page';
+export { Panel } from './Panel';
+export { PillButton } from './PillButton';
+export { RoundButton } from './RoundButton';
+export { grow, Row, share } from './Row';
+export { Tag } from './Tag';
+export { TitledText } from './TitledText';
+export { Toggle } from './Toggle';

@@ -1,0 +1,2 @@
+export { ReviewCard } from './ReviewCard';
+export { WorkedQuestion } from './WorkedQuestion';

@@ -1,0 +1,2 @@
+export { FormRow } from './FormRow';
+export { SkillTiles } from './SkillTiles';

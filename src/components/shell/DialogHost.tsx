@@ -1,0 +1,116 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useState, type ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { DialogContext, type DialogRequest } from '@/hooks/useDialog';
+import { usePonderoo, usePonderooStore } from '@/hooks/usePonderoo';
+import { useStrings } from '@/hooks/useStrings';
+import { useWindow } from '@/hooks/useWindow';
+import { troubleStrings } from '@/i18n/trouble';
+import { palette, radius, space } from '@/theme';
+import { Copy, PillButton } from '../primitives';
+import { TapGuard } from './TapGuard';
+
+function DialogCard({ request, close }: { request: DialogRequest; close: () => void }) {
+  const { height } = useWindow();
+  const { title, message, body, actions } = request;
+  return (
+    <View style={[styles.card, { maxHeight: height - space.xl }]}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Copy variant="title" role="heading" centered>
+          {title}
+        </Copy>
+        {message && (
+          <Copy color={palette.quiet} centered>
+            {message}
+          </Copy>
+        )}
+        {body}
+      </ScrollView>
+      {actions.map(({ label, icon, destructive, onPress }, at) => (
+        <PillButton
+          key={label}
+          label={label}
+          icon={icon}
+          look={destructive ? 'destructive' : at === 0 ? 'primary' : 'soft'}
+          onPress={() => {
+            close();
+            onPress?.();
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+function useFailedWriteRequest(): DialogRequest | null {
+  const failedWrite = usePonderoo((state) => state.failedWrite);
+  const strings = useStrings(troubleStrings);
+  return (
+    failedWrite && {
+      title: strings.notSavedTitle,
+      message: strings.notSavedDetail,
+      actions: [
+        { label: strings.tryAgain, icon: RotateCw, onPress: () => failedWrite.decide(true) },
+        { label: strings.notNow, icon: X, onPress: () => failedWrite.decide(false) },
+      ],
+    }
+  );
+}
+
+/** The app's one dialog. There is a single Modal, because iOS cannot present two at once. */
+export function DialogHost({ children }: { children: ReactNode }) {
+  const store = usePonderooStore();
+  const [asked, setAsked] = useState<DialogRequest | null>(null);
+  const request = useFailedWriteRequest() ?? asked;
+
+  const present = useCallback(
+    (next: DialogRequest | null) => {
+      store.getState().changeScene();
+      setAsked(next);
+    },
+    [store]
+  );
+  const close = () => present(null);
+
+  return (
+    <DialogContext value={present}>
+      {children}
+      {request && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label={request.title}
+          supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+          onRequestClose={close}
+        >
+          <View style={styles.stage}>
+            <View
+              style={styles.scrim}
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={close}
+            />
+            <DialogCard request={request} close={close} />
+          </View>
+          <TapGuard />
+        </Modal>
+      )}
+      {!request && <TapGuard />}
+    </DialogContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
+  card: {
+    width: '100%',
+    maxWidth: 420,
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.xl,
+    backgroundColor: palette.card,
+  },
+  content: { gap: space.sm, paddingVertical: space.sm },
+});

@@ -1,0 +1,24 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import type { Device } from '..';
+import { loadBankFile } from './bankFiles';
+import { databaseFile } from './databaseFile';
+import { systemSpeech } from './speech';
+import { system } from './system';
+
+export const phone: Device = {
+  ...system,
+  database: databaseFile,
+  speech: systemSpeech,
+  loadBankFile,
+  loadPager: async () => (await import('./SwipePager')).SwipePager,
+  vibrate: (outcome) =>
+    notificationAsync(
+      outcome === 'right' ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning
+    ),
+  keepAwake() {
+    // Android rejects both calls once its activity has gone, when there is no screen to keep on.
+    activateKeepAwakeAsync().catch(() => {});
+    return () => void deactivateKeepAwake().catch(() => {});
+  },
+};

@@ -1,0 +1,23 @@
+import { NavigatorStrip, QuestionPages, RehearsalBar, TopBar } from '@/components/player';
+import { Backdrop } from '@/components/primitives';
+import { usePonderoo } from '@/hooks/usePonderoo';
+import { useRehearsalClock } from '@/hooks/useRehearsalClock';
+import { useSessionExits } from '@/hooks/useSessionExits';
+
+export function PlayerScreen() {
+  const askToLeave = useSessionExits();
+  const rehearsal = usePonderoo(({ session }) => session!.type === 'rehearsal');
+  const inProgress = usePonderoo(({ session }) => session!.status === 'inProgress');
+  useRehearsalClock();
+
+  // While a closed battery is being stored, the next one must not show.
+  if (rehearsal && !inProgress) return null;
+  return (
+    <Backdrop>
+      <TopBar onLeave={askToLeave} />
+      {rehearsal && <NavigatorStrip />}
+      <QuestionPages rehearsal={rehearsal} />
+      {rehearsal && <RehearsalBar />}
+    </Backdrop>
+  );
+}

@@ -1,0 +1,83 @@
+import { space, TARGET } from '@/theme';
+import { TILE, type StemLayout } from './types';
+
+export const OPTION_GAP = 6;
+export const OPTION_BORDER = 2;
+export const STEM_PADDING = space.sm;
+export const BOARD_GAP = space.snug;
+
+const LARGEST_OPTION = 190;
+const LARGEST_FREE_OPTION = 140;
+
+/** The space that a question and its options may fill. */
+export interface Room {
+  width: number;
+  height: number;
+  /** The options go beside the stem, not under it. */
+  beside: boolean;
+}
+
+export interface Fit {
+  columns: number;
+  /** Pixels for each unit of the stem. */
+  stemScale: number;
+  /** The side of an option's figure, and of the box around it. */
+  figureSize: number;
+  optionWidth: number;
+}
+
+/** Units above and below a short stem, for the arrows of a walk-through. */
+export const headroomOf = (stem: StemLayout) => (stem.height < 2.6 * TILE ? 22 : 0);
+
+function fitInColumns(
+  stem: StemLayout | null,
+  count: number,
+  room: Room,
+  caption: number,
+  columns: number
+): Fit {
+  const rows = Math.ceil(count / columns);
+  const aroundStem = stem ? 2 * STEM_PADDING : 0;
+  const between = stem ? BOARD_GAP + aroundStem : 0;
+  const across =
+    room.width -
+    columns * (2 * OPTION_BORDER + OPTION_GAP) +
+    OPTION_GAP -
+    (room.beside ? between : 0);
+  const down =
+    room.height -
+    rows * (2 * OPTION_BORDER + OPTION_GAP + caption) +
+    OPTION_GAP -
+    (room.beside ? 0 : between);
+  const [stemWidth, stemHeight] = stem ? [stem.width, stem.height + 2 * headroomOf(stem)] : [0, 0];
+  const [besideWidth, aboveHeight] = room.beside ? [stemWidth, 0] : [0, stemHeight];
+
+  const stemScale = Math.min(
+    LARGEST_OPTION / TILE,
+    (room.width - aroundStem) / stemWidth,
+    (room.height - aroundStem) / stemHeight,
+    across / (columns * TILE + besideWidth),
+    down / (rows * TILE + aboveHeight)
+  );
+  // Where size means nothing, options grow into whatever the stem leaves.
+  const free = Math.min(
+    LARGEST_FREE_OPTION,
+    (across - besideWidth * stemScale) / columns,
+    (down - aboveHeight * stemScale) / rows
+  );
+  const figureSize = Math.max(stemScale * TILE, stem?.optionsToScale ? 0 : free);
+  return {
+    columns,
+    stemScale,
+    figureSize,
+    optionWidth: Math.max(TARGET, figureSize + 2 * OPTION_BORDER),
+  };
+}
+
+/** The arrangement that draws a question largest. `caption` is the height kept under each option. */
+export function fitBoard(stem: StemLayout | null, count: number, room: Room, caption: number): Fit {
+  const merit = ({ stemScale, figureSize }: Fit) => stemScale * TILE + figureSize / 4;
+  return [count, Math.ceil(count / 2), 2, 1]
+    .map((columns) => fitInColumns(stem, count, room, caption, columns))
+    .reduce((best, fit) => (merit(fit) > merit(best) * 1.02 ? fit : best));
+}
