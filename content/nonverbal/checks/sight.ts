@@ -1,6 +1,8 @@
-import { distinct, inChunks, upTo } from '@/services/collections';
+import { inChunks, upTo } from '@/services/collections';
 import { drawFigure } from '@/services/figures/nonverbal';
 import { readFigure, writeFigure, type Figure } from '@/services/figures/nonverbal/figure';
+import { spansAt } from '@/services/figures/nonverbal/geometry';
+import { SHAPES } from '@/services/figures/nonverbal/outlines';
 import type { Point } from '@/services/figures/paths';
 import { GAP, TILE, type PathShape } from '@/services/figures/types';
 
@@ -45,7 +47,7 @@ const twinPoses = remembered((shape: number) =>
   silhouettes(shape).map((corners) => posesLike(shape, corners))
 );
 
-const FLAG = 19;
+const FLAG = SHAPES.indexOf('flag') + 1;
 
 /** What a motion does to each pose, found by moving the drawing of a flag and looking at it. */
 function motion(eighths: number, flips: boolean): number[] {
@@ -75,13 +77,18 @@ export const carries = (moved: number[], from: Sight, to: Sight) =>
 
 /** Where ink starts or stops along the top, right, bottom and left edge of a piece. */
 const edgesOf = remembered((image: string) => {
-  const corners = cornersOf(image);
-  const stops = (axis: 0 | 1, isOnEdge: (depth: number) => boolean) =>
-    distinct(corners.filter((corner) => isOnEdge(corner[axis])).map((corner) => corner[1 - axis]!))
-      .filter((along) => along > 0 && along < TILE)
-      .map((along): Point => [along, 0]);
-  const [near, far] = [(depth: number) => depth < -0.6, (depth: number) => depth > TILE + 0.6];
-  return { top: stops(1, near), right: stops(0, far), bottom: stops(1, far), left: stops(0, near) };
+  const traces = drawFigure(image).flatMap(tracesOf);
+  const onTheirSide = traces.map((trace) => trace.map(([x, y]): Point => [y, x]));
+  const stops = (outlines: Point[][], level: number) =>
+    outlines
+      .flatMap((outline) => spansAt(outline, level).flat())
+      .map(([along]): Point => [along, 0]);
+  return {
+    top: stops(traces, 0),
+    right: stops(onTheirSide, TILE),
+    bottom: stops(traces, TILE),
+    left: stops(onTheirSide, 0),
+  };
 });
 
 /** A stem with one option in its gap. */
@@ -104,7 +111,8 @@ export function sceneOf(stem: string, option: string): Scene {
 
 /** True if every line that reaches the edge of a piece goes on in the next piece. */
 export function linesJoin({ rows }: Scene): boolean {
-  const meet = (a: Point[], b?: Point[]) => !b || (covers(a, b) && covers(b, a));
+  const inView = (stops: Point[]) => stops.filter(([along]) => along > 0 && along < TILE);
+  const meet = (a: Point[], b?: Point[]) => !b || (covers(a, inView(b)) && covers(b, inView(a)));
   const edges = rows.map((row) => row.map(({ image }) => edgesOf(image)));
   return edges.every((row, y) =>
     row.every(

@@ -38,10 +38,7 @@ const differsIn =
 
 function goesOppositeWay({ chosen, key }: Choice, from: Sight): boolean {
   if (chosen.pose !== key.pose) {
-    return TURNS.some(
-      (turn, eighths) =>
-        reaches([turn], from, key) && reaches([TURNS[(8 - eighths) % 8]!], from, chosen)
-    );
+    return TURNS.some((turn) => carries(turn, from, key) && carries(turn, chosen, from));
   }
   return MARKERS.some(
     (marker) =>

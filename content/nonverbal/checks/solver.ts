@@ -114,13 +114,7 @@ function isRegular(trait: Trait, scene: Scene): boolean {
   if (repeats(grid, scene)) return true;
   if (scene.isPanel) return false;
   if (trait === 'pose' && bothWays(scene.rows).some(movesAlike)) return true;
-  // The middle box of a row is its own mirror image, so symmetry says nothing about it.
-  const isMiddle = 2 * scene.column === grid[0]!.length - 1;
-  const laws = [
-    sameInAnyOrder,
-    ...(isMiddle ? [] : [readsTheSameBackward]),
-    ...lawsFor(trait, first),
-  ];
+  const laws = [sameInAnyOrder, readsTheSameBackward, ...lawsFor(trait, first)];
   return bothWays(grid).some((lines) => laws.some((law) => law(lines)));
 }
 

@@ -10,8 +10,8 @@ const ANY_START = { tipped: true, staggered: true };
 export const mirrorFamily = familyOf({
   name: 'mirror',
   skill: 'matrix:rotation',
-  daily: { 2: 4, 3: 4, 4: 4, 5: 4 },
-  formSlots: { 2: [4, 5], 3: [1, 3, 4], 4: [2, 3, 5], 5: [4] },
+  daily: { 2: 4, 3: 5, 4: 4, 5: 4 },
+  formSlots: { 2: [4, 5], 3: [1, 2, 4], 4: [1, 2, 3], 5: [2] },
   puzzles: {
     'side-by-side': {
       layout: TWO_BY_TWO,
@@ -40,7 +40,6 @@ export const mirrorFamily = familyOf({
     'flip-mixed-fills': {
       layout: THREE_BY_THREE,
       rules: [mirroring('y', { staggered: true }), oneOfEach(BOLD_FILL), perLine(LOPSIDED)],
-      twist: mirroring('y', ANY_START),
     },
   },
 });

@@ -1,6 +1,6 @@
 import { slotsOf } from '@/services/figures/nonverbal/kits';
 import { familyOf } from '../maker/family';
-import { downward, ROW_OF_4, ROW_OF_5, THREE_BY_THREE, TWO_ROWS } from '../maker/layouts';
+import { downward, fixedGap, ROW_OF_4, ROW_OF_5, THREE_BY_THREE, TWO_ROWS } from '../maker/layouts';
 import type { Layout, Puzzle } from '../maker/types';
 import { fixed, steady } from '../rules/arrangements';
 import { moving, type Marker, type Pace } from '../rules/motions';
@@ -35,13 +35,13 @@ export const movementFamily = familyOf({
     2: [1, 2, 3, 4, 5, 5],
     3: [1, 2, 3, 4, 5],
     4: [1, 2, 3, 4, 5, 5],
-    5: [2, 3, 4, 5, 5],
+    5: [3, 4, 5, 5, 5],
   },
   puzzles: {
-    'corners-row': past('shade', onTrack('window', ROW_OF_5, { star: ONE })),
+    'corners-row': past('shade', onTrack('window', ROW_OF_4, { star: ONE })),
     'wheel-row': onTrack('wheel', ROW_OF_4, { shade: ONE }),
     'border-row': onTrack('border', ROW_OF_5, { dot: ONE }),
-    'skipping-row': onTrack('necklace', ROW_OF_5, { star: TWO }),
+    'skipping-row': onTrack('border', ROW_OF_4, { star: TWO }),
     'necklace-rows': onTrack('necklace', TWO_ROWS, { shade: ONE }),
     'corners-grid': past('star', onTrack('window', THREE_BY_THREE, { shade: ONE })),
     'wheel-columns': onTrack('wheel', downward(THREE_BY_THREE), { dot: ONE }),
@@ -50,10 +50,10 @@ export const movementFamily = familyOf({
     'two-on-wheel-row': onTrack('wheel', ROW_OF_5, { shade: ONE, star: ONE }),
     'two-speeds-row': { ...onTrack('border', ROW_OF_5, { dot: ONE, star: TWO }), from: '3' },
     'long-leaps-row': { ...onTrack('border', ROW_OF_5, { shade: THREE, star: ONE }), from: '4' },
-    'quickening-row': { ...onTrack('border', ROW_OF_5, { shade: FASTER }), from: '4' },
+    'quickening-row': { ...onTrack('border', fixedGap(ROW_OF_5), { shade: FASTER }), from: '4' },
     'two-on-wheel-grid': onTrack('wheel', THREE_BY_THREE, { shade: ONE, dot: ONE }),
     'two-speeds-grid': onTrack('border', THREE_BY_THREE, { shade: TWO, star: ONE }),
     'three-markers-row': onTrack('border', ROW_OF_5, { shade: ONE, dot: ONE, star: TWO }),
-    'quick-and-steady-row': onTrack('border', ROW_OF_5, { star: FASTER, shade: TWO }),
+    'quick-and-steady-row': onTrack('border', fixedGap(ROW_OF_5), { star: FASTER, shade: TWO }),
   },
 });

@@ -8,7 +8,7 @@ export const notSharedFamily = familyOf({
   name: 'not-shared',
   skill: 'matrix:shared',
   daily: { 5: 4 },
-  formSlots: { 5: [3, 4, 4, 5, 5] },
+  formSlots: { 5: [3, 4, 4, 5, 5, 5] },
   puzzles: {
     ...layeredPuzzles('notShared'),
     'pegs-changing-shapes': layered('notShared', 'pegs', THREE_BY_THREE, [

@@ -15,6 +15,7 @@ import {
   ROOMY,
   SIMPLE,
   SOLID,
+  STOUT,
   TRIM,
 } from '../rules/pools';
 
@@ -55,13 +56,13 @@ export const oneChangeFamily = familyOf({
     'new-line': {
       kind: 'weave',
       layout: TWO_BY_TWO,
-      rules: [changing(DOWN), perLine(SIMPLE)],
+      rules: [changing(DOWN), perLine(STOUT)],
       twist: kept(FLAT_FILL),
     },
     'group-fill': {
       layout: THREE_PAIRS,
-      rules: [changing(BOLD_FILL), perLine(counts(1, 4)), fixed(SIMPLE), fixed(BIG)],
-      twist: kept(SIMPLE),
+      rules: [changing(BOLD_FILL), perLine(counts(1, 4)), fixed(STOUT), fixed(BIG)],
+      twist: kept(STOUT),
     },
   },
 });

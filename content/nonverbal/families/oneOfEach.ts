@@ -1,7 +1,7 @@
 import { familyOf } from '../maker/family';
 import { THREE_BY_THREE } from '../maker/layouts';
 import type { Puzzle, Rule } from '../maker/types';
-import { fixed, kept, oneOfEach, perLine, steady } from '../rules/arrangements';
+import { crosswise, fixed, kept, oneOfEach, perLine, steady } from '../rules/arrangements';
 import {
   ACROSS,
   BIG,
@@ -18,6 +18,7 @@ import {
   SHARP_POINTERS,
   SIMPLE,
   SOLID,
+  STOUT,
   THREE_SIZES,
   TRIM,
 } from '../rules/pools';
@@ -32,42 +33,51 @@ export const oneOfEachFamily = familyOf({
     2: [2, 3, 4, 4, 4],
     3: [1, 1, 2, 3, 3, 4, 4, 5, 5, 5],
     4: [2, 3, 4, 4, 4],
-    5: [1, 1, 2, 3, 3],
+    5: [1, 2, 2, 3, 3],
   },
   puzzles: {
     shape: square([oneOfEach(PLAIN), steady(FILL)], kept(FILL)),
     fill: square([oneOfEach(FILL), perLine(PLAIN)]),
-    size: square([oneOfEach(THREE_SIZES), perLine(SIMPLE), fixed(SOLID)], kept(BOLD_FILL)),
+    size: square([oneOfEach(THREE_SIZES), perLine(STOUT), fixed(SOLID)], kept(BOLD_FILL)),
     count: square(
-      [oneOfEach(counts(1, 4)), perLine(SIMPLE), fixed(BIG), fixed(PAINT)],
+      [oneOfEach(counts(1, 4)), perLine(STOUT), fixed(BIG), fixed(PAINT)],
       kept(BOLD_FILL)
     ),
     center: square([oneOfEach(INNER), perLine(ROOMY), fixed(PAINT)], kept(BOLD_FILL)),
     decoration: square([oneOfEach(TRIM), perLine(SIMPLE), fixed(SOLID)], kept(BOLD_FILL)),
     heading: square([oneOfEach(HEADING), perLine(POINTERS), fixed(PAINT)], kept(BOLD_FILL)),
     lines: { ...square([oneOfEach(ACROSS), perLine(DOWN)]), kind: 'weave' },
-    'shape-fill': square([oneOfEach(PLAIN), oneOfEach(BOLD_FILL)], kept(TRIM)),
+    'shape-fill': square([oneOfEach(PLAIN), crosswise(oneOfEach(BOLD_FILL))], kept(TRIM)),
     'shape-size': square(
-      [oneOfEach(THREE_SIZES), oneOfEach(SIMPLE), fixed(SOLID)],
+      [oneOfEach(THREE_SIZES), crosswise(oneOfEach(STOUT)), fixed(SOLID)],
       kept(BOLD_FILL)
     ),
     'count-fill': square(
-      [oneOfEach(counts(1, 4)), oneOfEach(BOLD_FILL), fixed(SIMPLE), fixed(BIG)],
-      kept(SIMPLE)
+      [oneOfEach(counts(1, 4)), crosswise(oneOfEach(BOLD_FILL)), fixed(STOUT), fixed(BIG)],
+      kept(STOUT)
     ),
-    'outside-center': square([oneOfEach(INNER), oneOfEach(ROOMY), fixed(PAINT)], kept(BOLD_FILL)),
-    'shape-decoration': square([oneOfEach(TRIM), oneOfEach(SIMPLE), fixed(SOLID)], kept(BOLD_FILL)),
+    'outside-center': square(
+      [oneOfEach(INNER), crosswise(oneOfEach(ROOMY)), fixed(PAINT)],
+      kept(BOLD_FILL)
+    ),
+    'shape-decoration': square(
+      [oneOfEach(TRIM), crosswise(oneOfEach(SIMPLE)), fixed(SOLID)],
+      kept(BOLD_FILL)
+    ),
     'heading-fill': square(
-      [oneOfEach(HEADING), oneOfEach(BOLD_FILL), fixed(POINTERS)],
+      [oneOfEach(HEADING), crosswise(oneOfEach(BOLD_FILL)), fixed(POINTERS)],
       kept(POINTERS)
     ),
     'heading-count': square([
       oneOfEach(HEADING),
-      oneOfEach(counts(1, 4)),
+      crosswise(oneOfEach(counts(1, 4))),
       fixed(SHARP_POINTERS),
       fixed(BIG),
       fixed(SOLID),
     ]),
-    'lines-shape': { ...square([oneOfEach(ACROSS), oneOfEach(SIMPLE)], kept(DOWN)), kind: 'weave' },
+    'lines-shape': {
+      ...square([oneOfEach(ACROSS), crosswise(oneOfEach(STOUT))], kept(DOWN)),
+      kind: 'weave',
+    },
   },
 });

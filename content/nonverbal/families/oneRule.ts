@@ -11,6 +11,7 @@ import {
   ROOMY,
   SIMPLE,
   SOLID,
+  STOUT,
   TRIM,
 } from '../rules/pools';
 
@@ -22,7 +23,7 @@ export const oneRuleFamily = familyOf({
   puzzles: {
     shape: {
       layout: THREE_BY_THREE,
-      rules: [changing(SIMPLE), perLine(counts(1, 4)), fixed(BIG), fixed(PAINT)],
+      rules: [changing(STOUT), perLine(counts(1, 4)), fixed(BIG), fixed(PAINT)],
       twist: kept(BOLD_FILL),
     },
     fill: {

@@ -2,7 +2,7 @@ import { familyOf } from '../maker/family';
 import { THREE_BY_THREE, TWO_ROWS } from '../maker/layouts';
 import { oneOfEach } from '../rules/arrangements';
 import { layered, layeredPuzzles } from '../rules/layers';
-import { INNER } from '../rules/pools';
+import { FLOWER_CENTRE } from '../rules/pools';
 
 export const overlayFamily = familyOf({
   name: 'overlay',
@@ -12,6 +12,8 @@ export const overlayFamily = familyOf({
   puzzles: {
     ...layeredPuzzles('overlay'),
     'wheel-rows': layered('overlay', 'wheel', TWO_ROWS),
-    'petals-mixed-centers': layered('overlay', 'petals', THREE_BY_THREE, [oneOfEach(INNER)]),
+    'petals-mixed-centers': layered('overlay', 'petals', THREE_BY_THREE, [
+      oneOfEach(FLOWER_CENTRE),
+    ]),
   },
 });

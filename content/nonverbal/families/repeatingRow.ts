@@ -23,7 +23,7 @@ export const repeatingRowFamily = familyOf({
   name: 'repeating-row',
   skill: 'pattern:repeat',
   daily: { K: 3, 1: 3 },
-  formSlots: { K: [1, 1, 1, 1, 1, 2, 2, 2, 3, 3, 3], 1: [1, 1, 1, 2, 2, 4] },
+  formSlots: { K: [1, 1, 1, 1, 1, 2, 2, 2, 3, 3, 3], 1: [1, 1, 1, 2, 2, 3] },
   puzzles: {
     'two-shapes': { layout: ROW_OF_5, rules: [repeating(PLAIN, '01'), steady(FLAT_FILL)] },
     'two-fills': { layout: ROW_OF_5, rules: [repeating(FILL, '01'), steady(PLAIN)] },
@@ -67,7 +67,6 @@ export const repeatingRowFamily = familyOf({
     'two-rhythms': {
       layout: ROW_OF_6,
       rules: [repeating(PLAIN, '012'), repeating(BOLD_FILL, '01')],
-      twist: repeating(BOLD_FILL, '001', '011'),
       from: '1',
     },
   },

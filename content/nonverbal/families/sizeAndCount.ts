@@ -18,6 +18,7 @@ import {
   PAINT,
   SIMPLE,
   SOLID,
+  STOUT,
   THREE_SIZES,
   TWO_SIZES,
 } from '../rules/pools';
@@ -32,7 +33,7 @@ export const sizeAndCountFamily = familyOf({
   name: 'size-and-count',
   skill: 'matrix:amount',
   daily: { K: 4, 1: 3, 2: 3 },
-  formSlots: { K: [2, 2, 3, 3, 4, 4, 4], 1: [1, 1, 2, 3, 3, 4, 5], 2: [1, 1, 1, 2, 3, 4] },
+  formSlots: { K: [2, 2, 3, 3, 4, 4, 4], 1: [1, 1, 2, 2, 3, 4, 5], 2: [1, 1, 1, 2, 3, 4] },
   puzzles: {
     'size-pair': {
       layout: TWO_BY_TWO,
@@ -54,7 +55,7 @@ export const sizeAndCountFamily = familyOf({
     },
     'count-pair': {
       layout: TWO_BY_TWO,
-      rules: [changing(counts(1, 4)), perLine(SIMPLE), fixed(BIG), fixed(PAINT)],
+      rules: [changing(counts(1, 4)), perLine(STOUT), fixed(BIG), fixed(PAINT)],
       twist: kept(BOLD_FILL),
     },
     'count-row': {
@@ -74,18 +75,18 @@ export const sizeAndCountFamily = familyOf({
     },
     'size-grid': {
       layout: THREE_BY_THREE,
-      rules: [stepping(THREE_SIZES), perLine(SIMPLE), fixed(SOLID)],
+      rules: [stepping(THREE_SIZES), perLine(STOUT), fixed(SOLID)],
       twist: kept(BOLD_FILL),
     },
     'count-grid': {
       layout: THREE_BY_THREE,
-      rules: [STAGGERED, perLine(SIMPLE), fixed(SOLID)],
+      rules: [STAGGERED, perLine(STOUT), fixed(SOLID)],
       twist: kept(BOLD_FILL),
     },
     'count-columns': {
       layout: downward(THREE_BY_THREE),
-      rules: [stepping(counts(1, 4)), perLine(BOLD_FILL), fixed(SIMPLE), fixed(BIG)],
-      twist: kept(SIMPLE),
+      rules: [stepping(counts(1, 4)), perLine(BOLD_FILL), fixed(STOUT), fixed(BIG)],
+      twist: kept(STOUT),
     },
   },
 });

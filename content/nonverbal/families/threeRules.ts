@@ -1,16 +1,16 @@
 import { familyOf } from '../maker/family';
 import { THREE_BY_THREE } from '../maker/layouts';
 import type { Puzzle, Rule } from '../maker/types';
-import { changing, fixed, oneOfEach, perLine } from '../rules/arrangements';
+import { changing, crosswise, oneOfEach, perLine } from '../rules/arrangements';
 import { turning } from '../rules/motions';
 import {
-  BIG,
   BOLD_FILL,
   counts,
   INNER,
+  POINTERS,
   ROOMY,
   SHARP_POINTERS,
-  SIMPLE,
+  STOUT,
   THREE_SIZES,
   TRIM,
 } from '../rules/pools';
@@ -22,27 +22,29 @@ export const threeRulesFamily = familyOf({
   name: 'three-rules',
   skill: 'matrix:combined',
   daily: { 4: 3, 5: 3 },
-  formSlots: { 4: [4, 5], 5: [3, 4, 5] },
+  formSlots: { 4: [4, 5], 5: [4, 5, 5] },
   puzzles: {
     'count-shape-fill': grid(
       stepping(counts(1, 6), { staggered: true }),
-      oneOfEach(SIMPLE),
-      oneOfEach(BOLD_FILL)
+      oneOfEach(STOUT),
+      crosswise(oneOfEach(BOLD_FILL))
     ),
-    'size-shape-fill': grid(stepping(THREE_SIZES), oneOfEach(SIMPLE), oneOfEach(BOLD_FILL)),
-    'outside-center-fill': grid(oneOfEach(ROOMY), oneOfEach(INNER), changing(BOLD_FILL)),
+    'size-shape-fill': grid(
+      stepping(THREE_SIZES),
+      oneOfEach(STOUT),
+      crosswise(oneOfEach(BOLD_FILL))
+    ),
+    'outside-center-fill': grid(oneOfEach(ROOMY), crosswise(oneOfEach(INNER)), changing(BOLD_FILL)),
     'turn-decoration-fill': grid(
       turning({ staggered: true }),
       oneOfEach(TRIM),
-      oneOfEach(BOLD_FILL),
+      crosswise(oneOfEach(BOLD_FILL)),
       perLine(SHARP_POINTERS)
     ),
-    'turn-count-fill': grid(
+    'turn-shape-fill': grid(
       turning({ staggered: true }),
-      oneOfEach(counts(1, 4)),
-      oneOfEach(BOLD_FILL),
-      fixed(SHARP_POINTERS),
-      fixed(BIG)
+      oneOfEach(POINTERS),
+      crosswise(oneOfEach(BOLD_FILL))
     ),
   },
 });

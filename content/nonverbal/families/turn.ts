@@ -1,6 +1,8 @@
 import { familyOf } from '../maker/family';
 import {
   downward,
+  fixedGap,
+  ROW_OF_4,
   ROW_OF_5,
   THREE_BY_THREE,
   THREE_PAIRS,
@@ -40,14 +42,14 @@ export const turnFamily = familyOf({
   skill: 'matrix:rotation',
   daily: { 1: 4, 2: 4, 3: 4, 4: 4, 5: 4 },
   formSlots: {
-    1: [2, 3, 4, 5, 5],
-    2: [1, 1, 3, 3, 4, 4, 5],
-    3: [1, 1, 2, 2, 3, 4, 5],
-    4: [1, 1, 2, 3, 4, 5],
+    1: [3, 4, 4, 5, 5],
+    2: [1, 3, 3, 4, 4, 5, 5],
+    3: [1, 1, 2, 3, 3, 4, 5],
+    4: [1, 2, 3, 4, 5, 5],
     5: [1, 2, 3, 4],
   },
   puzzles: {
-    'quarter-row': { layout: ROW_OF_5, rules: [turning(), steady(FLAT_FILL), fixed(POINTERS)] },
+    'quarter-row': { layout: ROW_OF_4, rules: [turning(), steady(FLAT_FILL), fixed(POINTERS)] },
     'quarter-pair': {
       layout: TWO_BY_TWO,
       rules: [turning(), perLine(POINTERS), fixed(PAINT)],
@@ -79,7 +81,7 @@ export const turnFamily = familyOf({
       twist: turning({ by: 4, staggered: true }),
     },
     'quarter-fill-row': {
-      layout: ROW_OF_5,
+      layout: fixedGap(ROW_OF_5),
       rules: [turning(), repeating(FLAT_FILL, '01'), fixed(LOPSIDED)],
     },
     'eighth-row': {
@@ -124,7 +126,7 @@ export const turnFamily = familyOf({
       rules: [EIGHTHS, oneOfEach(TRIM), fixed(SHARP_POINTERS), fixed(SOLID)],
     },
     'quickening-row': {
-      layout: ROW_OF_5,
+      layout: fixedGap(ROW_OF_5),
       rules: [turning({ by: 1, quickening: true }), fixed(SHARP_POINTERS), fixed(PAINT)],
       twist: repeating(BOLD_FILL, '01'),
       from: '4',

@@ -13,6 +13,7 @@ import {
   PLAIN,
   ROOMY,
   SIMPLE,
+  STOUT,
   TRIM,
   TWO_SIZES,
 } from '../rules/pools';
@@ -25,8 +26,8 @@ export const twoChangesFamily = familyOf({
   daily: { K: 3, 1: 4, 2: 4 },
   formSlots: { K: [4, 5, 5, 5], 1: [3, 3, 4, 4, 4], 2: [2, 2, 2, 3, 3] },
   puzzles: {
-    'size-fill': pair(changing(TWO_SIZES), changing(BOLD_FILL), perLine(SIMPLE)),
-    'count-fill': pair(changing(counts(1, 4)), changing(BOLD_FILL), perLine(SIMPLE), fixed(BIG)),
+    'size-fill': pair(changing(TWO_SIZES), changing(BOLD_FILL), perLine(STOUT)),
+    'count-fill': pair(changing(counts(1, 4)), changing(BOLD_FILL), perLine(STOUT), fixed(BIG)),
     'center-fill': pair(added(INNER), changing(FLAT_FILL), perLine(ROOMY)),
     'decoration-fill': pair(added(TRIM), changing(BOLD_FILL), perLine(PLAIN), fixed(MEDIUM)),
     'shape-size': pair(changing(SIMPLE), changing(TWO_SIZES), perLine(FLAT_FILL)),

@@ -20,6 +20,7 @@ import {
   ROOMY,
   SIMPLE,
   SOLID,
+  STOUT,
   THREE_SIZES,
   TRIM,
 } from '../rules/pools';
@@ -47,20 +48,20 @@ export const twoRulesFamily = familyOf({
     },
     'size-fill-rows': {
       layout: TWO_ROWS,
-      rules: [changing(BOLD_FILL), stepping(THREE_SIZES), perLine(SIMPLE)],
-      twist: kept(SIMPLE),
+      rules: [changing(BOLD_FILL), stepping(THREE_SIZES), perLine(STOUT)],
+      twist: kept(STOUT),
     },
-    'size-fill': grid([changing(BOLD_FILL), stepping(THREE_SIZES), perLine(SIMPLE)], kept(SIMPLE)),
+    'size-fill': grid([changing(BOLD_FILL), stepping(THREE_SIZES), perLine(STOUT)], kept(STOUT)),
     'center-fill': grid([changing(INNER), changing(BOLD_FILL), perLine(ROOMY)], kept(ROOMY)),
     'shape-decoration': grid(
       [changing(SIMPLE), changing(TRIM), perLine(BOLD_FILL)],
       kept(BOLD_FILL)
     ),
-    'count-fill': grid([COUNTING, changing(BOLD_FILL), perLine(SIMPLE)], kept(SIMPLE)),
-    'count-mixed-shapes': grid([COUNTING, oneOfEach(SIMPLE), fixed(SOLID)], kept(BOLD_FILL)),
+    'count-fill': grid([COUNTING, changing(BOLD_FILL), perLine(STOUT)], kept(STOUT)),
+    'count-mixed-shapes': grid([COUNTING, oneOfEach(STOUT), fixed(SOLID)], kept(BOLD_FILL)),
     'size-mixed-fills': grid(
-      [oneOfEach(BOLD_FILL), stepping(THREE_SIZES), perLine(SIMPLE)],
-      kept(SIMPLE)
+      [oneOfEach(BOLD_FILL), stepping(THREE_SIZES), perLine(STOUT)],
+      kept(STOUT)
     ),
     'outside-mixed-centers': grid(
       [changing(ROOMY), oneOfEach(INNER), fixed(PAINT)],

@@ -3,7 +3,7 @@ import { NO_TRAITS, type Figure, type FigureKind } from '@/services/figures/nonv
 import type { Dice } from '@/services/random';
 import type { Draft } from '../../engine/types';
 import { fittingOptions } from '../checks/solver';
-import { withGap } from './layouts';
+import { boardOf } from './layouts';
 import { lessonFor } from './lesson';
 import { spreadOptions } from './options';
 import { slipFor } from './slips';
@@ -57,8 +57,10 @@ function fairStem(key: Figure, images: string[], offers: Offer[], board: Board, 
  * which any option could not be the key is dropped whole, so rejection cannot favour an option.
  */
 export function draftVariant(variant: Variant, optionCount: number, dice: Dice): Draft | null {
-  const board = withGap(variant.layout, dice.pick(variant.gaps));
+  const board = boardOf(variant.layout, dice.pick(variant.gaps), dice.pick([1, -1]));
   const offers = variant.rules.map((rule) => ({ rule, values: rule.offer(dice, board) }));
+  // A rule that allows only one value in this gap would not be tested at all.
+  if (offers.some(({ rule, values }) => rule.load > 0 && values.length < 2)) return null;
   const options = optionsFrom(variant.kind, offers, optionCount, dice);
   if (options.some(markersCollide)) return null;
 

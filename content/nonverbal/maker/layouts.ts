@@ -8,7 +8,8 @@ function grid(rows: number, columns: number, hardGaps: number[], load = 0): Layo
 }
 
 export const ROW_OF_4 = grid(1, 4, [1, 2]);
-export const ROW_OF_5 = grid(1, 5, [1, 2, 3]);
+/** Never the middle: whatever stood there, A B ? B A would be a pattern. */
+export const ROW_OF_5 = grid(1, 5, [1, 3]);
 export const ROW_OF_6 = grid(1, 6, [3, 4]);
 export const TWO_BY_TWO = grid(2, 2, [2]);
 export const TWO_ROWS = grid(2, 3, [3, 4]);
@@ -40,10 +41,10 @@ export function downward(layout: Layout): Layout {
   };
 }
 
-export function withGap(layout: Layout, gap: number): Board {
+export function boardOf(layout: Layout, gap: number, slant: number): Board {
   const line = layout.lines.findIndex((cells) => cells.includes(gap));
   const cells = layout.lines[line]!;
-  return { ...layout, gap, line, place: cells.indexOf(gap), length: cells.length };
+  return { ...layout, gap, slant, line, place: cells.indexOf(gap), length: cells.length };
 }
 
 export const overBoard = (board: Board, valueAt: (line: number, place: number) => number) =>

@@ -1,20 +1,29 @@
-import type { Language } from '@/i18n/language';
+import { LANGUAGES, type Language } from '@/i18n/language';
 import type { Step } from '@/services/bank/question';
 import { distinct, upTo } from '@/services/collections';
 import { highlight, together } from '@/services/figures/highlights';
+import type { Figure } from '@/services/figures/nonverbal/figure';
 import { wordSentence } from '@/services/wording';
 import { readPhrase } from '@/services/wording/phrase';
 import type { Draft } from '../../engine/types';
 import { besideGap } from './layouts';
 import { say } from './phrases';
 import { imageOf, subjectOf, type Stem } from './stem';
-import type { Figure } from '@/services/figures/nonverbal/figure';
-import type { Board } from './types';
+import type { Board, Strand } from './types';
 
 const PROMPTS = {
   grid: { en: 'Which picture goes in the empty box?', es: '¿Qué dibujo va en la casilla vacía?' },
   panel: { en: 'Which piece completes the picture?', es: '¿Qué pieza completa el dibujo?' },
 };
+
+/** How many characters a step and an explanation have room for. */
+const ROOM = { step: 72, explanation: 135 };
+
+const spoken = (phrases: string[], language: Language) =>
+  phrases.map((phrase) => wordSentence('nonverbal', phrase, language)).join(' ');
+
+const fitsIn = (room: number, phrases: string[]) =>
+  LANGUAGES.every((language) => spoken(phrases, language).length <= room);
 
 const step = (phrase: string, lit: number[], marks: string[] = []): Step => ({
   say: phrase,
@@ -34,8 +43,7 @@ function ruleSteps({ board, figures, strands }: Stem): Step[] {
   return taught.map(({ tell, marks, lit }, at) => {
     const line = lit ? board.line : lines[at % lines.length]!;
     const cells = board.lines[line]!;
-    const alone = taught.filter((strand) => !strand.lit).length === 1;
-    const subject = subjectOf(alone ? cells.map((cell) => figures[cell]!) : figures);
+    const subject = subjectOf(cells.map((cell) => figures[cell]!));
     const marked = taught.length === 1 ? [line] : distinct([line, board.line]);
     return step(tell(subject), lit ?? cells, marked.flatMap(marks));
   });
@@ -70,27 +78,50 @@ function condensed(phrases: string[]): string[] {
   return [...phrases.filter((phrase) => !isOneOfEach(phrase)), say('noRepeats', ...letters)];
 }
 
+/** Several rules are all told of the gap's own shape, which is named once. */
+function toldTogether({ board, figures, strands }: Stem): string[] {
+  const subject = subjectOf(board.lines[board.line]!.map((cell) => figures[cell]!));
+  const taught = strands.filter(({ load }) => load > 0);
+  const namesSubject = (strand?: Strand) => strand?.tell(subject) !== strand?.tell('');
+  return condensed(
+    taught.map(({ tell }, at) => tell(namesSubject(taught[at - 1]) ? `${subject}&` : subject))
+  );
+}
+
+function answerPhrase(key: Figure, options: Figure[], board: Board): string {
+  const telling = (trait: 'fill' | 'size' | 'inner') =>
+    options.some((option) => option[trait] !== key[trait]) ? key[trait] : 0;
+  const named = imageOf({
+    ...key,
+    fill: telling('fill'),
+    size: telling('size'),
+    inner: telling('inner'),
+  });
+  return say(board.stem === 'grid' && board.place === 0 ? 'answerFirst' : 'answer', named);
+}
+
 export function lessonFor(
   stem: Stem,
   options: Figure[]
 ): Pick<Draft, 'prompt' | 'explanation' | 'steps' | 'hint'> {
-  const { board, figures } = stem;
-  const key = figures[board.gap]!;
-  const telling = (trait: 'fill' | 'size') =>
-    options.some((option) => option[trait] !== key[trait]) ? key[trait] : 0;
-  const answer = say('answer', imageOf({ ...key, fill: telling('fill'), size: telling('size') }));
-
-  const rules = ruleSteps(stem);
+  const { board } = stem;
   const [example] = exampleLines(board);
-  const walk =
-    rules.length === 1 && example !== undefined ? shownTwice(rules[0]!, stem, example) : rules;
-  const explain = (language: Language) =>
-    [...condensed(rules.map((rule) => rule.say)), answer]
-      .map((phrase) => wordSentence('nonverbal', phrase, language))
-      .join(' ');
+  const rules = ruleSteps(stem);
+  const lone = rules.length === 1 ? rules[0] : undefined;
+  const walk = lone && example !== undefined ? shownTwice(lone, stem, example) : rules;
+  // The key is on show by then, so where words run short it is pointed at instead of described.
+  const key = stem.figures[board.gap]!;
+  const described = answerPhrase(key, options, board);
+  const pointed = say('fits', key.kind === 'shape' && key.count < 2 ? key.shape : 0);
+  const answer = fitsIn(ROOM.step, [described]) ? described : pointed;
+  const told = lone ? [lone.say] : toldTogether(stem);
+  const explanation =
+    [described, pointed]
+      .map((ending) => [...told, ending])
+      .find((phrases) => fitsIn(ROOM.explanation, phrases)) ?? told;
   return {
     prompt: PROMPTS[board.stem],
-    explanation: { en: explain('en'), es: explain('es') },
+    explanation: { en: spoken(explanation, 'en'), es: spoken(explanation, 'es') },
     steps: [...walk, { say: answer, show: highlight.answer() }],
     hint: hintFor(board, example),
   };

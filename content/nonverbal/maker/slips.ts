@@ -61,7 +61,8 @@ export function slipFor(chosen: Figure, { board, figures, strands }: Stem): stri
   const isCopy = (cell: number) => TRAITS.every((each) => figures[cell]![each] === chosen[each]);
   if (board.stem === 'grid' && besideGap(board).some(isCopy)) return blame('copied');
   // How one shape is turned or filled says little if it is not even the right shape.
-  if (alsoMissed.some((other) => other.trait === 'shape')) return traitSlip('shape', chosen, key);
+  const outline = alsoMissed.find((other) => other.trait === 'shape' || other.trait === 'block');
+  if (outline) return traitSlip(outline.trait, chosen, key);
 
   const followed = strands.find((other) => other.load > 0 && other.trait !== trait);
   if (followed && load > 0 && alsoMissed.length === 0 && trait !== 'parts') {

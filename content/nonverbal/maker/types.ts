@@ -21,6 +21,8 @@ export interface Board extends Layout {
   place: number;
   /** How many cells a line has. */
   length: number;
+  /** 1 or −1: which way a pattern shifts from one line to the next. */
+  slant: number;
 }
 
 /** One trait's values over a whole stem, with what it takes to teach them. */

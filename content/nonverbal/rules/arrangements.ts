@@ -1,4 +1,4 @@
-import { distinct, upTo } from '@/services/collections';
+import { distinct } from '@/services/collections';
 import { highlight } from '@/services/figures/highlights';
 import { TRAIT_LETTERS, type Trait } from '@/services/figures/nonverbal/figure';
 import type { Dice } from '@/services/random';
@@ -15,7 +15,7 @@ type Teaching = (values: number[][], board: Board, letter: string) => Omit<Stran
 function arranged(
   pool: TraitPool,
   load: number,
-  plan: (dice: Dice) => Plan,
+  plan: (dice: Dice, board: Board) => Plan,
   teach: Teaching
 ): Rule {
   return {
@@ -23,7 +23,7 @@ function arranged(
     load,
     offer: (dice) => dice.sample(pool.values, 3),
     fit(answer, offered, dice, board) {
-      const roleAt = plan(dice);
+      const roleAt = plan(dice, board);
       const cast = dice.shuffle(offered.filter((value) => value !== answer));
       cast.splice(roleAt(board.line, board.place), 0, answer);
       const values = overBoard(board, (line, place) => cast[roleAt(line, place)]!);
@@ -102,9 +102,9 @@ export const repeating = (pool: TraitPool, ...units: string[]) =>
   arranged(
     pool,
     units[0]!.length - 1,
-    (dice) => {
+    (dice, { slant }) => {
       const unit = dice.pick(units);
-      const shift = dice.pick([1, unit.length - 1]);
+      const shift = unit.length + slant;
       return (line, place) => Number(unit[(place + line * shift) % unit.length]);
     },
     (values, board, letter) => ({
@@ -146,12 +146,18 @@ export const oneOfEach = (pool: TraitPool) =>
   arranged(
     pool,
     3,
-    (dice) => {
-      const starts = dice.shuffle(upTo(3));
-      return (line, place) => (starts[line]! + place) % 3;
-    },
+    (_, { slant }) =>
+      (line, place) =>
+        (place + line * (3 + slant)) % 3,
     (values, board, letter) => ({
       tell: () => say('oneOfEach', letter, ...values[0]!),
       marks: lettered(pool.trait, board, values, values[0]!),
     })
   );
+
+/** Slants the other way. Two patterns with the same slant would merge into a single rule. */
+export const crosswise = (rule: Rule): Rule => ({
+  ...rule,
+  fit: (answer, offered, dice, board) =>
+    rule.fit(answer, offered, dice, { ...board, slant: -board.slant }),
+});

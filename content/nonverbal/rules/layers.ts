@@ -3,7 +3,6 @@ import { highlight } from '@/services/figures/highlights';
 import { slotsOf, type KITS } from '@/services/figures/nonverbal/kits';
 import type { Dice } from '@/services/random';
 import { downward, fixedGap, THREE_BY_THREE } from '../maker/layouts';
-import { CUBE_WALK } from '../maker/options';
 import { blame, say } from '../maker/phrases';
 import type { Layout, Puzzle, Rule } from '../maker/types';
 import { fixed } from './arrangements';
@@ -12,21 +11,27 @@ import { kits, PAINT, ROUND_CENTRE, SIMPLE } from './pools';
 /** Where a part is among the first two boxes of a line. */
 const [FIRST, SECOND, BOTH] = [1, 2, 3];
 
-/** For each rule: where the parts are that reach the third box, and those that do not. */
-const LOGIC = {
-  overlay: { load: 5, stay: [FIRST, SECOND, BOTH], go: [] },
-  takeAway: { load: 6, stay: [FIRST], go: [BOTH] },
-  shared: { load: 7, stay: [BOTH], go: [FIRST, SECOND] },
-  notShared: { load: 8, stay: [FIRST, SECOND], go: [BOTH] },
-};
-type Logic = keyof typeof LOGIC;
-type Kit = (typeof KITS)[number];
+/** Which of the contested parts each option has. Each is one part away from the next. */
+const ONE_OR_TWO = ['010', '110', '100', '101', '001'];
 
 /**
  * Taking away, read backward, is overlay, and any option that holds all of the key's parts could
  * fit that. So its options all have the same number of parts.
  */
-const TWO_OF_FOUR = ['1100', '0110', '0011', '1001', '1010'].map((picks) => [...picks].map(Number));
+const TWO_OF_FOUR = ['1100', '0110', '0011', '1001', '1010'];
+
+/**
+ * `stay` and `go` say where the parts are that reach the third box, and those that do not.
+ * `common` is how many parts all the options share.
+ */
+const LOGIC = {
+  overlay: { load: 5, stay: [FIRST, SECOND, BOTH], go: [], common: 2, contested: ONE_OR_TWO },
+  takeAway: { load: 6, stay: [FIRST], go: [BOTH], common: 0, contested: TWO_OF_FOUR },
+  shared: { load: 7, stay: [BOTH], go: [FIRST, SECOND], common: 1, contested: ONE_OR_TWO },
+  notShared: { load: 8, stay: [FIRST, SECOND], go: [BOTH], common: 1, contested: ONE_OR_TWO },
+};
+type Logic = keyof typeof LOGIC;
+type Kit = (typeof KITS)[number];
 
 const maskOf = (slots: number[]) => sumOf(slots, (slot) => 1 << slot);
 
@@ -50,20 +55,15 @@ function marksFor(logic: Logic, [first = 0, second = 0, third = 0]: number[]): s
 function layering(logic: Logic, kit: number, crowded: boolean): Rule {
   const slots = upTo(slotsOf(kit).length);
   const extra = Number(crowded);
-  const goingCount = (logic === 'notShared' && slots.length <= 6 ? 1 : 2) + extra;
-  const patterns = logic === 'takeAway' ? TWO_OF_FOUR : CUBE_WALK;
-  // Options share this many parts, and differ in a few more.
-  const settled = (slots.length > 6 ? 1 + extra : 1) + Number(LOGIC[logic].stay.length > 1);
+  const goingCount = slots.length > 6 ? 2 + extra : 2;
+  const common = LOGIC[logic].common + extra;
   return {
     trait: 'parts',
     load: LOGIC[logic].load + extra,
     offer(dice) {
       const order = dice.shuffle(slots);
-      const common = maskOf(order.slice(-settled));
-      const flipped =
-        logic === 'takeAway' ? 0 : maskOf(order.slice(0, 3).filter(() => dice.between(0, 1)));
-      return patterns.map(
-        (corner) => common | (flipped ^ maskOf(order.filter((_, at) => corner[at])))
+      return LOGIC[logic].contested.map((picks) =>
+        maskOf(order.filter((_, at) => at < common || picks[at - common] === '1'))
       );
     },
     fit(answer, offered, dice, board) {
@@ -72,7 +72,7 @@ function layering(logic: Logic, kit: number, crowded: boolean): Rule {
         const isOwn = line === board.line;
         const staying = isOwn
           ? slots.filter((slot) => answer & (1 << slot))
-          : dice.sample(slots, settled + dice.between(1, 2));
+          : dice.sample(slots, common + dice.between(1, 2));
         const rest = dice.shuffle(slots.filter((slot) => !staying.includes(slot)));
         // The parts that wrong options keep are in the gap's line, so a glance cannot rule them out.
         if (isOwn) rest.sort((a, b) => tempts(b) - tempts(a));

@@ -12,7 +12,7 @@ const inward = (board: Board, cells: number[]) =>
 /** A square of four quilt blocks, over and over. `unit` gives their quarter turns, row by row. */
 export const tiling = (...units: string[]): Rule => ({
   trait: 'corner',
-  load: 1 + new Set(units[0]).size - Number(new Set(units[0]).size > 2),
+  load: new Set(units[0]).size > 2 ? 4 : 3,
   offer: (dice) => dice.shuffle(upTo(4)),
   fit(answer, _offered, dice, board) {
     const unit = dice.pick(units);
@@ -24,10 +24,7 @@ export const tiling = (...units: string[]): Rule => ({
       values: overBoard(board, (line, place) => (turnAt(line, place) + lead) % 4),
       lit: twins,
       tell: () => say('tiled'),
-      marks: () => [
-        ...twins.map((cell) => highlight.tag(cell, 'A')),
-        highlight.slide(nearest, board.gap),
-      ],
+      marks: () => [highlight.slide(nearest, board.gap)],
     };
   },
 });

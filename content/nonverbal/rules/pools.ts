@@ -24,6 +24,8 @@ export const bursts = poolsOf('burst', BURSTS);
 
 /** Still plain when drawn small. */
 export const SIMPLE = shapes('circle', 'square', 'triangle', 'star', 'heart', 'cross', 'moon');
+/** Stripes still show in these when they are small. */
+export const STOUT = shapes('circle', 'square', 'triangle', 'heart');
 export const PLAIN = shapes(
   'circle',
   'square',
@@ -43,7 +45,8 @@ export const ROOMY = shapes('circle', 'square', 'hexagon', 'house', 'flower');
 export const POINTERS = shapes('arrow', 'fish', 'rocket', 'tree', 'mushroom');
 /** Their heading is plain even when they are small or slanted. */
 export const SHARP_POINTERS = shapes('arrow', 'fish', 'rocket');
-export const LOPSIDED = shapes('flag', 'boot', 'key', 'boat', 'duck', 'chair', 'note', 'hook');
+/** No boot: on its side, it looks like a pistol. */
+export const LOPSIDED = shapes('flag', 'mitten', 'key', 'boat', 'duck', 'chair', 'note', 'hook');
 
 export const FILL = fills(...FILLS);
 /** Spots need room, so small and narrow shapes go without. */
@@ -66,6 +69,7 @@ export const counts = (least: number, most: number): TraitPool => ({
 });
 
 export const INNER = inners('circle', 'triangle', 'star', 'heart', 'cross', 'moon');
+export const FLOWER_CENTRE = inners('circle', 'star', 'cross');
 export const ROUND_CENTRE = inners('circle');
 export const TRIM = poolsOf('trim', TRIMS)(...TRIMS);
 export const HEADING: TraitPool = { trait: 'pose', values: [0, 2, 4, 6] };

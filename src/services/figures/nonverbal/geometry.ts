@@ -77,13 +77,13 @@ export function spansAt(polygon: Polygon, y: number) {
   return inChunks(crossings, 2) as [Point, Point][];
 }
 
-function cutAt(polygon: Polygon, axis: 0 | 1, sign: number): Polygon {
-  const inside = (point: Point) => point[axis] * sign <= HALF;
+function cutAt(polygon: Polygon, axis: 0 | 1, level: number): Polygon {
+  const inside = (point: Point) => point[axis] / level <= 1;
   return sidesOf(polygon).flatMap(([a, b]) => [
     ...(inside(a) ? [a] : []),
-    ...(inside(a) === inside(b) ? [] : [meeting(a, b, axis, HALF * sign)]),
+    ...(inside(a) === inside(b) ? [] : [meeting(a, b, axis, level)]),
   ]);
 }
 
-export const cutToTile = (polygon: Polygon) =>
-  cutAt(cutAt(cutAt(cutAt(polygon, 0, 1), 0, -1), 1, 1), 1, -1);
+export const cutToSquare = (polygon: Polygon, reach: number) =>
+  cutAt(cutAt(cutAt(cutAt(polygon, 0, reach), 0, -reach), 1, reach), 1, -reach);

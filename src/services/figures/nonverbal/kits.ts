@@ -15,7 +15,7 @@ import {
 } from './geometry';
 
 /** A `cell` is part of a board, and is drawn faintly even when it is off. */
-export type SlotStyle = 'cell' | 'line' | 'loop' | 'blob' | 'peg';
+export type SlotStyle = 'cell' | 'line' | 'loop' | 'blob' | 'petal' | 'peg';
 
 export interface Slot {
   style: SlotStyle;
@@ -40,7 +40,7 @@ const centred = (style: SlotStyle, ...polygons: Polygon[]): Slot => ({
 });
 
 const BORDER = placed(pointsFrom('0,-1 1,-1 1,0 1,1 0,1 -1,1 -1,0 -1,-1'), MIDDLE, 29);
-const PETAL = symmetric([...arc([0, -35], 10, 0, 125), [0, -21.5]]);
+const PETAL = symmetric([...arc([0, -31.5], 9.5, 0, 130), [0, -19.5]]);
 
 const BADGE = {
   frame: centred('loop', oblong(42)),
@@ -63,7 +63,7 @@ const KIT_SLOTS = {
     ...around(4, 'line', 37, pointsFrom('-37,-37 37,-37')),
     ...around(4, 'line', 26, pointsFrom('0,0 0,-52.3'), 45),
   ],
-  petals: around(6, 'blob', 33, PETAL),
+  petals: around(6, 'petal', 31, PETAL),
   pegs: dotted('peg', pointsFrom('-31,-19 0,-19 31,-19 31,19 0,19 -31,19'), []),
   badge: Object.values(BADGE),
 };

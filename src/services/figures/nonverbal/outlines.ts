@@ -55,10 +55,11 @@ const OUTLINES = {
   tree: pointer(pointsFrom('0,-10.6 5.4,-3 2.8,-3 8,5 2,5 2,10')),
   mushroom: pointer([...arc([0, 0.4], 9.8, 0, 90), ...pointsFrom('2.8,0.4 3.6,9.6')]),
   flag: lopsided(pointsFrom('-7.5,-10 9,-10 5,-4.5 9,1 -4,1 -4,10 -7.5,10')),
-  boot: lopsided([
-    ...pointsFrom('-8,-10 1,-10 1,0'),
-    ...arc([4.6, 6.4], 4.8, 15, 90),
-    ...pointsFrom('9.4,9.6 -1,9.6 -3,7.8 -3,9.6 -8,9.6'),
+  mitten: lopsided([
+    ...arc([-3, -4.4], 5.6, -90, 90),
+    [2.6, -0.6],
+    ...arc([7, -1.2], 2.6, -45, 135),
+    ...pointsFrom('2,6.4 2,10 -7.6,10 -7.6,6.4 -8.6,3.6'),
   ]),
   key: lopsided(
     [

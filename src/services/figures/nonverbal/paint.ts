@@ -19,9 +19,8 @@ export const spotsPath = (centres: readonly Point[], radius: number) =>
     .map((centre) => circlePath(centre, radius))
     .join('');
 
-export const outlined = (polygons: readonly Polygon[], fill?: string): PathShape => ({
-  d: areasPath(polygons),
-  fill,
-  stroke: palette.text,
-  strokeWidth: LINE_WIDTH,
-});
+export const outlined = (
+  polygons: readonly Polygon[],
+  fill?: string,
+  strokeWidth = LINE_WIDTH
+): PathShape => ({ d: areasPath(polygons), fill, stroke: palette.text, strokeWidth });

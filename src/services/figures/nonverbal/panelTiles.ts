@@ -5,7 +5,7 @@ import { TILE, type PathShape } from '../types';
 import { entryFor, namesOf, type Traits } from './figure';
 import {
   arc,
-  cutToTile,
+  cutToSquare,
   disc,
   HALF,
   MIDDLE,
@@ -69,7 +69,8 @@ const BLOCK_POLYGONS = {
   triangle: fromCorner('0,0 1,0 0,1'),
   fan: quarterDisc,
   square: fromCorner('0,0 0.68,0 0.68,0.68 0,0.68'),
-  spike: fromCorner('0,0 0.5,0 1,1 0,0.5'),
+  leaf: (size: number) =>
+    placed([...arc([0, 1], 1, 0, 90), ...arc([1, 0], 1, 180, 270)], TOP_LEFT, size),
 };
 export const BLOCKS = namesOf(BLOCK_POLYGONS);
 
@@ -78,7 +79,10 @@ export function drawQuilt({ block, corner }: Traits): PathShape[] {
   const sized = (size: number) => [
     turned(BLOCK_POLYGONS[entryFor(BLOCKS, block)](size), corner * 90),
   ];
-  return [flooded(sized(TILE), INK), flooded(sized(HALF), palette.sunny)];
+  return [
+    flooded([...sized(TILE), ...sized(HALF).map(reversed)], INK),
+    flooded(sized(HALF), palette.sunny),
+  ];
 }
 
 /** For the top, right, bottom and left side: no pipe (0), a thick one (1) or a thin one (2). */
@@ -93,19 +97,18 @@ export function drawPipes({ pipes }: Traits): PathShape[] {
 }
 
 /** Outlines wound in turn one way and the other, so that every second band between them is filled. */
-const ripples = (unit: Polygon, pitch: number) =>
-  upTo(24).map((at) => placed(at % 2 ? reversed(unit) : unit, MIDDLE, (at + 0.7) * pitch));
+const ripples = (unit: Polygon) =>
+  upTo(26).map((at) => placed(at % 2 ? reversed(unit) : unit, MIDDLE, (at + 0.7) * 22));
 
 const BURST_POLYGONS = {
-  circle: () => ripples(spiked(96, 1), 22),
-  diamond: () => ripples(spiked(4, 1), 31),
-  square: () => ripples(oblong(1), 22),
+  circle: () => ripples(spiked(96, 1)),
+
   ray: () => upTo(12).map((at) => [MIDDLE, polar(600, at * 30 - 7), polar(600, at * 30 + 7)]),
 };
 export const BURSTS = namesOf(BURST_POLYGONS);
 
 /** A `spot` is a place in a square of this many tiles a side, whose middle is the burst's centre. */
-export const BURST_SPAN = 7;
+export const BURST_SPAN = 9;
 export const BURST_CENTRE = (BURST_SPAN ** 2 - 1) / 2;
 
 /** How many tiles right of and below the centre a piece lies. */
@@ -117,10 +120,11 @@ export function readSpot(spot: number): Point {
 export function drawBurst({ burst, spot }: Traits): PathShape[] {
   const [right, below] = readSpot(spot);
   const pieces = BURST_POLYGONS[entryFor(BURSTS, burst)]()
-    .map((polygon) => cutToTile(placed(polygon, [-right * TILE, -below * TILE])))
+    .map((polygon) => cutToSquare(placed(polygon, [-right * TILE, -below * TILE]), HALF + BLEED))
     .filter(({ length }) => length > 2);
   // Outlines that enclose the whole tile cancel in pairs.
-  const isWhole = (piece: Polygon) => piece.flat().every((value) => Math.abs(value) > HALF - 0.01);
+  const isWhole = (piece: Polygon) =>
+    piece.flat().every((value) => Math.abs(value) > HALF + BLEED - 0.01);
   const whole = pieces.filter(isWhole).length;
-  return [flooded(pieces.slice(0, pieces.length - whole + (whole % 2)), INK)];
+  return [{ d: areasPath(pieces.slice(0, pieces.length - whole + (whole % 2))), fill: INK }];
 }

@@ -73,13 +73,15 @@ export function stamp(
   const spread = (points: Polygon) => centres.map((centre) => placed(posed(points, pose), centre));
   const look = FILLS[fill - 1];
   const edges = spread(sized(edge));
+  // A finer outline leaves a small shape room to show its fill.
+  const body = (paint?: string) => outlined(edges, paint, radius < 20 ? 2.3 : LINE_WIDTH);
   const eyes = {
     d: spotsPath(spread(sized(eye ? [eye] : [])).flat(), radius / 8),
     fill: look === 'solid' ? palette.card : palette.text,
   };
-  if (!look) return [outlined(edges, palette.sunny), eyes];
-  if (look === 'solid') return [outlined(edges, INK), eyes];
-  if (look === 'empty') return [outlined(edges, palette.card), eyes];
+  if (!look) return [body(palette.sunny), eyes];
+  if (look === 'solid') return [body(INK), eyes];
+  if (look === 'empty') return [body(palette.card), eyes];
   const texture =
     look === 'striped'
       ? {
@@ -88,7 +90,7 @@ export function stamp(
           strokeWidth: LINE_WIDTH,
         }
       : { d: spotsPath(spread(spotsIn(sized(edge))).flat(), SPOT.radius), fill: INK };
-  return [{ d: areasPath(edges), fill: palette.card }, texture, outlined(edges), eyes];
+  return [{ d: areasPath(edges), fill: palette.card }, texture, body(), eyes];
 }
 
 function radiusOf({ size, count, trim }: Traits): number {

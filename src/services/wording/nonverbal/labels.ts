@@ -16,7 +16,15 @@ import {
   TOPICS,
   valueNoun,
 } from './names';
-import { counted, definitePlural, indefinite, qualified, type Noun } from './nouns';
+import {
+  agreeing,
+  counted,
+  definitePlural,
+  indefinite,
+  pointedAt,
+  qualified,
+  type Noun,
+} from './nouns';
 
 type Labeller = (traits: Traits, language: Language) => string;
 
@@ -26,7 +34,7 @@ const WORDS = {
   pointing: { en: 'pointing', es: 'apuntando' },
   facing: { en: 'facing', es: 'mirando' },
   upsideDown: { en: 'upside down', es: 'de cabeza' },
-  topAt: { en: 'tipped to the', es: 'de lado' },
+  around: { en: 'around', es: 'alrededor de' },
   across: { en: 'going across', es: 'de lado a lado' },
   down: { en: 'going down', es: 'de arriba abajo' },
 };
@@ -56,7 +64,8 @@ function stance({ shape, pose }: Traits, language: Language): string {
   const facing = `${WORDS.facing[language]} ${toward(pose + (pose >= MIRRORED ? -2 : 2))}`;
   if (pose % 8 === 0) return ` ${facing}`;
   if (pose % 8 === 4) return ` ${WORDS.upsideDown[language]}, ${facing}`;
-  return ` ${WORDS.topAt[language]} ${sideName(pose, language)}, ${facing}`;
+  const tipped = language === 'es' ? agreeing('inclinado', shapeNoun(shape)) : 'tipped to the';
+  return ` ${tipped} ${sideName(pose, language)}, ${facing}`;
 }
 
 function extras({ inner, trim }: Traits, language: Language): string {
@@ -72,8 +81,17 @@ const shape: Labeller = (traits, language) =>
   stance(traits, language) +
   extras(traits, language);
 
+function partsInBrief(traits: Traits, language: Language, determined = counted): string {
+  const piece = described(pieceNoun(traits.kit, traits.shape), traits, language);
+  const pieces = determined(switchedOn(slotsOf(traits.kit), traits).length, piece, language);
+  if (!traits.inner) return pieces;
+  return `${pieces} ${WORDS.around[language]} ${indefinite(shapeNoun(traits.inner), language)}`;
+}
+
+const isBadge = ({ kit }: Traits) => entryFor(KITS, kit) === 'badge';
+
 const parts: Labeller = (traits, language) => {
-  if (entryFor(KITS, traits.kit) === 'badge') {
+  if (isBadge(traits)) {
     const names = switchedOn(BADGE_NOUNS, traits).map((part) => indefinite(part, language));
     return listOf(names, language);
   }
@@ -81,12 +99,6 @@ const parts: Labeller = (traits, language) => {
   const places = slots.map(({ centre }) => placeName(centre, language));
   return `${partsInBrief(traits, language)}: ${listOf(places, language)}`;
 };
-
-function partsInBrief(traits: Traits, language: Language): string {
-  const piece = described(pieceNoun(traits.kit, traits.shape), traits, language);
-  const { length } = switchedOn(slotsOf(traits.kit), traits);
-  return counted(length, piece, language) + extras(traits, language);
-}
 
 const track: Labeller = (traits, language) => {
   const markers = (['shade', 'dot', 'star'] as const).filter((marker) => traits[marker]);
@@ -144,5 +156,8 @@ export function labelFigure(image: string, language: Language): string {
 
 /** As the label, but without a long list of places: a sentence has the picture beside it. */
 export function mentionFigure(image: string, language: Language): string {
-  return labelFigure(image, language).replace(/:.*/, '');
+  const figure = readFigure(image);
+  return figure.kind === 'parts'
+    ? partsInBrief(figure, language, pointedAt)
+    : labelFigure(image, language);
 }

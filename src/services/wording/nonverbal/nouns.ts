@@ -29,11 +29,24 @@ export function indefinite({ one, feminine, number }: Noun, language: Language):
   return `${(number ?? article)[language]} ${one[language]}`;
 }
 
-export const definite = ({ one, feminine }: Noun, language: Language) =>
-  `${{ en: 'the', es: feminine ? 'la' : 'el' }[language]} ${one[language]}`;
-
 export const definitePlural = ({ many, feminine }: Noun, language: Language) =>
   `${{ en: 'the', es: feminine ? 'las' : 'los' }[language]} ${many[language]}`;
+
+export function definite(thing: Noun, language: Language): string {
+  if (thing.number) return definitePlural(thing, language);
+  return `${{ en: 'the', es: thing.feminine ? 'la' : 'el' }[language]} ${thing.one[language]}`;
+}
+
+/** "This line" or "these 3 lines". */
+export function pointedAt(
+  count: number,
+  { one, many, feminine }: Noun,
+  language: Language
+): string {
+  if (count === 1)
+    return `${{ en: 'this', es: feminine ? 'esta' : 'este' }[language]} ${one[language]}`;
+  return `${{ en: 'these', es: feminine ? 'estas' : 'estos' }[language]} ${count} ${many[language]}`;
+}
 
 export const counted = (count: number, thing: Noun, language: Language) =>
   count > 1 ? `${count} ${thing.many[language]}` : indefinite(thing, language);

@@ -3,8 +3,18 @@ import { entryFor, traitOfLetter } from '../../figures/nonverbal/figure';
 import { listOf } from '../grammar';
 import { mentionFigure } from './labels';
 import { pieceNoun, valueNoun, valueWord } from './names';
-import { agreeing, definite, definitePlural, indefinite } from './nouns';
-import { fixedText, lineName, subjectName, subjectNoun, thingOf, topicOf, worded } from './values';
+import { agreeing, definite, definitePlural, el, indefinite, pointedAt } from './nouns';
+import {
+  addedPart,
+  fixedText,
+  lineName,
+  subjectName,
+  subjectNoun,
+  thingOf,
+  topicOf,
+  whereAdded,
+  worded,
+} from './values';
 
 const wordsFor = (letter: string, values: string[], language: Language) =>
   values.map((value) => valueWord(traitOfLetter(letter), Number(value), language));
@@ -12,14 +22,8 @@ const wordsFor = (letter: string, values: string[], language: Language) =>
 const piecesOf = (kit: string, subject: string, language: Language) =>
   definitePlural(pieceNoun(Number(kit), parseInt(subject, 10)), language);
 
-const whereAdded = (letter: string, language: Language) =>
-  traitOfLetter(letter) === 'inner' ? { en: ' inside', es: ' adentro' }[language] : '';
-
-const addedPart = (letter: string, value: string, language: Language) =>
-  indefinite(thingOf(letter, value), language) + whereAdded(letter, language);
-
 const TURNS = [
-  { en: 'half a quarter turn', es: 'un octavo de vuelta' },
+  { en: 'an eighth of a turn', es: 'un octavo de vuelta' },
   { en: 'a quarter turn', es: 'un cuarto de vuelta' },
 ];
 
@@ -30,16 +34,16 @@ const turnWay = (step: string) =>
 
 const clockWay = (step: string) =>
   Number(step) > 0
-    ? { en: 'clockwise', es: 'como el reloj' }
-    : { en: 'counterclockwise', es: 'al revés del reloj' };
+    ? { en: 'clockwise', es: 'en el sentido del reloj' }
+    : { en: 'counterclockwise', es: 'al contrario del reloj' };
 
 const patterns = {
   repeats: worded((language, letter, ...values) => {
     const topics = definitePlural(topicOf(letter), language);
     const unit = wordsFor(letter, values, language).join(', ');
     return {
-      en: `${topics} go ${unit}, again and again.`,
-      es: `${topics} se repiten así: ${unit}.`,
+      en: `${topics} repeat: ${unit}.`,
+      es: `${topics} se repiten: ${unit}.`,
     };
   }),
   allOver: worded((language, letter, value) => {
@@ -53,8 +57,8 @@ const patterns = {
     const things = thingOf(letter, value).many[language] + whereAdded(letter, language);
     const line = lineName(way, language);
     return {
-      en: `The gap's ${line} has ${things}.`,
-      es: `La ${line} del espacio vacío lleva ${things}.`,
+      en: `The ${line} with the gap has ${things}.`,
+      es: `La ${line} incompleta lleva ${things}.`,
     };
   }),
   tiled: fixedText(
@@ -76,11 +80,12 @@ const patterns = {
 
 const changes = {
   becomes: worded((language, letter, from, to) => {
-    const [before, after] = [from, to].map((value) => indefinite(thingOf(letter, value), language));
+    const thing = thingOf(letter, from);
+    const [before, after] = [definite(thing, language), indefinite(thingOf(letter, to), language)];
     const where = whereAdded(letter, language);
     return {
-      en: `We swap ${before}${where} for ${after}.`,
-      es: `Cambiamos ${before}${where && ' de adentro'} por ${after}.`,
+      en: `${before}${where} ${thing.number ? 'become' : 'becomes'} ${after}.`,
+      es: `${before}${where && ' de adentro'} se ${thing.number ? 'convierten' : 'convierte'} en ${after}.`,
     };
   }),
   goesFrom: worded((language, subject, letter, ...values) => {
@@ -96,8 +101,8 @@ const changes = {
     return { en: `${name} gets ${part}.`, es: `${name} recibe ${part}.` };
   }),
   loses: worded((language, subject, letter, value) => {
-    const thing = thingOf(letter, value);
-    const part = (thing.number ? definitePlural : definite)(thing, language);
+    const part = definite(thingOf(letter, value), language);
+
     const name = subjectName(subject, language);
     return { en: `${name} loses ${part}.`, es: `${name} pierde ${part}.` };
   }),
@@ -115,8 +120,8 @@ const changes = {
     const things = (size > 1 ? noun.many : noun.one)[language];
     const more = Number(step) > 0;
     return {
-      en: `The next box always has ${size > 1 ? size : 'one'} ${more ? 'more' : 'fewer'} ${things}.`,
-      es: `La casilla siguiente tiene ${size > 1 ? `${size} ${things}` : indefinite(noun, 'es')} ${more ? 'más' : 'menos'}.`,
+      en: `Each new box has ${size > 1 ? size : 'one'} ${more ? 'more' : 'fewer'} ${things}.`,
+      es: `Cada vez hay ${size > 1 ? `${size} ${things}` : indefinite(noun, 'es')} ${more ? 'más' : 'menos'}.`,
     };
   }),
   grows: worded((language, subject, step) => {
@@ -133,14 +138,11 @@ const changes = {
       es: `Cada fila tiene tres ${topics}: ${all}.`,
     };
   }),
-  noRepeats: worded((language, ...letters) => {
-    const topics = listOf(
-      letters.map((letter) => topicOf(letter).one[language]),
-      language
-    );
+  noRepeats: worded((_language, ...letters) => {
+    const topics = letters.map(topicOf);
     return {
-      en: `Each ${topics} shows up once in a row.`,
-      es: `Cada ${topics} sale una vez por fila.`,
+      en: `No row repeats ${topics.map((topic) => indefinite(topic, 'en')).join(' or ')}.`,
+      es: `Ninguna fila repite ${topics.map(({ one }) => one.es).join(' ni ')}.`,
     };
   }),
 };
@@ -203,12 +205,12 @@ const layers = {
     es: `A la primera casilla quítale ${piecesOf(kit, subject, language)} de la segunda.`,
   })),
   shared: worded((language, kit, subject) => ({
-    en: `Only ${piecesOf(kit, subject, language)} that the first two boxes share stay.`,
-    es: `Solo quedan ${piecesOf(kit, subject, language)} que coinciden en las dos primeras casillas.`,
+    en: `Keep only ${piecesOf(kit, subject, language)} that are in both boxes.`,
+    es: `Quedan solo ${piecesOf(kit, subject, language)} que están en las dos casillas.`,
   })),
   notShared: worded((language, kit, subject) => ({
-    en: `${piecesOf(kit, subject, language)} that the first two boxes share go; the rest stay.`,
-    es: `Se borran ${piecesOf(kit, subject, language)} que coinciden en las dos primeras casillas.`,
+    en: `Erase ${piecesOf(kit, subject, language)} that are in both boxes. Keep the rest.`,
+    es: `Borra ${piecesOf(kit, subject, language)} que están en ambas casillas y deja el resto.`,
   })),
 };
 
@@ -217,7 +219,19 @@ const endings = {
     en: `The same thing happens in this ${lineName(way, language)}.`,
     es: `En esta ${lineName(way, language)} pasa lo mismo.`,
   })),
-  lacks: fixedText('See which one this row still lacks.', 'Mira cuál le falta a esta fila.'),
+  lacks: fixedText('Which one is missing from this row?', '¿Cuál le falta a esta fila?'),
+  answerFirst: worded((language, image) => ({
+    en: `So we start with ${mentionFigure(image, language)}.`,
+    es: `Por eso empezamos con ${mentionFigure(image, language)}.`,
+  })),
+  fits: worded((language, shape) => {
+    const thing = pointedAt(
+      1,
+      shape === '0' ? el('picture', 'dibujo') : subjectNoun(shape),
+      language
+    );
+    return { en: `So ${thing} fits.`, es: `Por eso va ${thing}.` };
+  }),
   answer: worded((language, image) => ({
     en: `So we need ${mentionFigure(image, language)}.`,
     es: `Por eso buscamos ${mentionFigure(image, language)}.`,

@@ -25,7 +25,7 @@ export const skills = {
     ]
   ),
   'pattern:piece': skill(
-    'bu:u1o24',
+    'bu:u1o40',
     ['The missing piece', 'La pieza que falta'],
     [
       'Seeing how a large pattern carries on through a gap.',

@@ -1,8 +1,9 @@
+import type { Language } from '@/i18n/language';
 import { traitOfLetter } from '../../figures/nonverbal/figure';
 import type { SlipWording, Template } from '../types';
-import { pieceNoun, qualityName } from './names';
+import { pieceNoun, qualityName, TOPICS } from './names';
 import { counted, definite, qualified } from './nouns';
-import { fixedText, subjectNoun, thingOf, topicOf, worded } from './values';
+import { addedPart, fixedText, subjectNoun, thingOf, topicOf, worded } from './values';
 
 const slip = (say: Template, en: string, es: string): SlipWording => ({ say, habit: { en, es } });
 
@@ -14,11 +15,27 @@ const instead = (chosen: string, wanted: string) => ({
 /** `several` is `+` where the thing shows more than once. */
 const otherThing = worded((language, letter, chosen, wanted, several) => {
   const name = (value: string) => {
-    if (value === '0') return language === 'es' ? 'la figura sola' : 'just the shape';
     const thing = thingOf(letter, value);
     return several ? thing.many[language] : counted(1, thing, language);
   };
   return instead(name(chosen), name(wanted));
+});
+
+const amount = (count: string, language: Language) =>
+  count === '1'
+    ? { en: 'just one shape', es: 'una sola figura' }[language]
+    : counted(Number(count), TOPICS.shape, language);
+
+const otherPart = worded((language, letter, chosen, wanted) => {
+  const name = (value: string) => addedPart(letter, value, language);
+  if (chosen === '0')
+    return { en: `That one needs ${name(wanted)}.`, es: `Esa opción necesita ${name(wanted)}.` };
+  return instead(
+    name(chosen),
+    wanted === '0'
+      ? { en: 'just the shape', es: 'la figura sola' }[language]
+      : counted(1, thingOf(letter, wanted), language)
+  );
 });
 
 const otherQuality = worded((language, letter, chosen, wanted, subject) => {
@@ -54,7 +71,7 @@ export const slips = {
   ),
   wrongShape: slip(otherThing, 'Picks the wrong shape.', 'Elige una figura que no corresponde.'),
   wrongPart: slip(
-    otherThing,
+    otherPart,
     'Overlooks a part inside or around the shape.',
     'Pasa por alto un detalle dentro o alrededor de la figura.'
   ),
@@ -74,7 +91,9 @@ export const slips = {
     'No se fija en el tamaño de la figura.'
   ),
   wrongCount: slip(
-    worded((_language, _letter, chosen, wanted) => instead(chosen, wanted)),
+    worded((language, _letter, chosen, wanted) =>
+      instead(amount(chosen, language), amount(wanted, language))
+    ),
     'Picks too many or too few shapes.',
     'Elige figuras de más o de menos.'
   ),
