@@ -11,7 +11,9 @@ const scaling =
     invent(dice) {
       const [factor, length] = [dice.pick(factors), dice.between(4, 5)];
       const growth = factor ** (length - 1);
-      const [least, gap] = [dice.between(1, 25), dice.between(0, length - 1)];
+      // A gap inside four numbers would leave only one jump to learn from.
+      const gap = length === 4 ? dice.pick([0, 3]) : dice.between(0, 4);
+      const least = dice.between(1, Math.min(25, Math.ceil(largest / growth)));
       const most = least * growth;
       return seriesPuzzle({
         start: sign === '×' ? least : most,

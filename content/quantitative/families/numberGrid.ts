@@ -182,7 +182,7 @@ const SHIFTED_PRODUCT: Combination = {
   name: 'shifted-product',
   sign: '×',
   most: 9,
-  then: (dice) => shiftBy(dice.pick([-3, -2, -1, 1, 2, 3])),
+  then: (dice) => shiftBy(dice.pick([-2, -1, 1, 2])),
   effort: 6,
 };
 

@@ -11,6 +11,12 @@ const LENGTH = 7;
 
 const threeFrom = (first: number) => [first, first + 1, first + 2];
 
+const sumMarks = (at: number) => [
+  highlight.light(...threeFrom(at)),
+  highlight.hop(at, at + 1, '+'),
+  highlight.hop(at + 1, at + 2, '='),
+];
+
 function teach(numbers: number[], gap: number, keyTile: string): Lesson {
   const [first = 0, second = 0] = upTo(LENGTH - 2).filter((at) => !threeFrom(at).includes(gap));
   const adding = (
@@ -34,12 +40,6 @@ function teach(numbers: number[], gap: number, keyTile: string): Lesson {
     summary: phrasesOf(steps.slice(1)),
   };
 }
-
-const sumMarks = (at: number) => [
-  highlight.light(...threeFrom(at)),
-  highlight.hop(at, at + 1, '+'),
-  highlight.hop(at + 1, at + 2, '='),
-];
 
 function lures(numbers: number[], gap: number): Lure[] {
   if (gap < 2) return totalLures([numbers[2]!], [numbers[1 - gap]!]);

@@ -1,6 +1,6 @@
 import { sumOf, upTo } from '@/services/collections';
 import type { Dice } from '@/services/random';
-import { optionsFrom } from './options';
+import { isNear, optionsFrom } from './options';
 import { answerOf, type Lure, type Puzzle, type Slip } from './puzzle';
 import { remembered } from './remembered';
 
@@ -28,18 +28,22 @@ const luresOf = (puzzle: Puzzle) =>
 
 export function slipFor(puzzle: Puzzle, option: number): Slip {
   const lure = luresOf(puzzle).find(([value]) => value === option);
-  if (!lure)
-    return puzzle.otherwise?.(option) ?? ['estimate', option > answerOf(puzzle) ? '+' : '−'];
-  const [, ...slip] = lure;
-  return slip;
+  if (lure) return lure.slice(1) as Slip;
+  return puzzle.otherwise?.(option) ?? ['estimate', option > answerOf(puzzle) ? '+' : '−'];
 }
 
+/** Worth more than any one lure: without a close rival, the drift of a series gives its key away. */
+const RIVAL_POINTS = 4;
+
 /** A point for each option that a real mistake leads to, and one for each kind of mistake. */
-function temptation(lures: Lure[], options: number[]): number {
+function temptation(puzzle: Puzzle, lures: Lure[], options: number[]): number {
   const kinds = options
     .map((option) => lures.find(([value]) => value === option)?.[1])
     .filter(Boolean);
-  return kinds.length + new Set(kinds).size;
+  const hasRival = options.some(
+    (option) => isNear(option, answerOf(puzzle)) && !puzzle.numbers.includes(option)
+  );
+  return kinds.length + new Set(kinds).size + (hasRival ? RIVAL_POINTS : 0);
 }
 
 function bestOf<T>(items: T[], scoreOf: (item: T) => number): T | undefined {
@@ -58,15 +62,18 @@ export function dealOptionsFirst(
   count: number,
   isUnused: (puzzle: Puzzle) => boolean
 ) {
-  const stemsFor = remembered((answer: number) =>
-    dice.sample(stock.get(answer) ?? [], STEMS_TRIED).filter(isUnused)
+  if (stock.size < count) return undefined;
+  const shortlist = remembered((answer: number) =>
+    dice.sample(stock.get(answer) ?? [], STEMS_TRIED)
   );
+  const stemsFor = remembered((answer: number) => shortlist(answer).filter(isUnused));
   const lures = remembered(luresOf);
   const answers = [...stock.keys()];
-  const canBeKey = (answer: number) => stemsFor(answer).length > 0;
+  const canBeKey = remembered((answer: number) => shortlist(answer).some(isUnused));
 
+  const score = (puzzle: Puzzle, options: number[]) => temptation(puzzle, lures(puzzle), options);
   const bestStem = (key: number, options: number[]) =>
-    bestOf(stemsFor(key), (puzzle) => temptation(lures(puzzle), options))!;
+    bestOf(stemsFor(key), (puzzle) => score(puzzle, options))!;
   const sets = upTo(SETS_TRIED)
     .map(() => {
       const model = dice.pick(stock.get(dice.pick(answers))!);
@@ -74,8 +81,6 @@ export function dealOptionsFirst(
       return optionsFrom(wishes, count, answers, canBeKey);
     })
     .filter(({ length }) => length === count);
-  const options = bestOf(sets, (set) =>
-    sumOf(set, (key) => temptation(lures(bestStem(key, set)), set))
-  );
+  const options = bestOf(sets, (set) => sumOf(set, (key) => score(bestStem(key, set), set)));
   return options && { options, puzzle: bestStem(dice.pick(options), options) };
 }

@@ -2,7 +2,7 @@ import { distinct } from '@/services/collections';
 import { remembered } from './remembered';
 
 /** Too close to tell apart by a rough estimate. */
-const isNear = (a: number, b: number) => Math.abs(a - b) <= Math.max(2, Math.min(a, b) / 6);
+export const isNear = (a: number, b: number) => Math.abs(a - b) <= Math.max(2, Math.min(a, b) / 40);
 
 /**
  * Takes as many of the wished-for numbers as fit, each with a near neighbour beside it, so that

@@ -1,8 +1,15 @@
-import { distinct, sumOf, upTo } from '@/services/collections';
+import { distinct, sumOf } from '@/services/collections';
 import { GAP } from '@/services/figures/types';
 import { numbersIn } from './read';
 
 type Weights = Record<string, number>;
+
+const weigh = (pan: string[], weights: Weights) =>
+  sumOf(pan, (thing) => weights[thing] ?? Number(thing));
+
+/** A balance that still holds an unknown weighs NaN, and so is not yet seen to tip. */
+const tips = ([left = [], right = []]: string[][], weights: Weights) =>
+  Math.abs(weigh(left, weights) - weigh(right, weights)) > 0;
 
 /**
  * Every way to give whole weights to the shapes and the gap so that all balances are level.
@@ -14,23 +21,17 @@ export function levelWeights(text: string): Weights[] {
     .map((part) =>
       (part.includes('=') ? part : `${part}=${GAP}`).split('=').map((pan) => pan.split(' '))
     );
-  const unknowns = distinct(balances.flat(2).filter((thing) => Number.isNaN(Number(thing))));
-  const candidates = upTo(sumOf(numbersIn(text), (number) => number)).map((at) => at + 1);
+  const heaviest = sumOf(numbersIn(text), (number) => number);
 
-  const tips = (weights: Weights) =>
-    balances.some(([left = [], right = []]) => {
-      const weigh = (pan: string[]) => sumOf(pan, (thing) => weights[thing] ?? Number(thing));
-      // A balance that still holds an unknown weighs NaN, and so is not yet seen to tip.
-      return Math.abs(weigh(left) - weigh(right)) > 0;
-    });
-
-  return unknowns.reduce<Weights[]>(
-    (found, unknown) =>
-      found.flatMap((weights) =>
-        candidates
-          .map((weight) => ({ ...weights, [unknown]: weight }))
-          .filter((tried) => !tips(tried))
-      ),
-    [{}]
-  );
+  function complete(known: Weights, [unknown, ...others]: string[]): Weights[] {
+    if (!unknown) return [{ ...known }];
+    const tried = { ...known };
+    const found: Weights[] = [];
+    for (let weight = 1; weight <= heaviest; weight++) {
+      tried[unknown] = weight;
+      if (!balances.some((balance) => tips(balance, tried))) found.push(...complete(tried, others));
+    }
+    return found;
+  }
+  return complete({}, distinct(balances.flat(2).filter((thing) => Number.isNaN(Number(thing)))));
 }

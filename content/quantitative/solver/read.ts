@@ -1,3 +1,4 @@
+import { inChunks } from '@/services/collections';
 import { balanceStems } from '@/services/figures/quantitative/balances';
 import { pairStems } from '@/services/figures/quantitative/pairs';
 import { rowStems } from '@/services/figures/quantitative/rows';
@@ -45,10 +46,20 @@ export const filledWith = ({ text }: Sight, number: number) => text.replace(GAP,
 /** Equal for two stems that hold the same numbers and gap, however they are drawn. */
 export function essenceOf(stem: string): string {
   const { arrangement, text } = sightOf(stem);
-  // Parts and their whole are a balance with the whole alone on one side.
-  if (arrangement === 'whole')
-    return essenceOfBalances(text.replace(/\|(?=.*\|)/g, ' ').replace('|', '='));
-  return arrangement === 'balances' ? essenceOfBalances(text) : `${arrangement} ${text}`;
+  const cells = text.split('|');
+  switch (arrangement) {
+    case 'balances':
+      return essenceOfBalances(text);
+    case 'whole':
+      // Parts and their whole are a balance with the whole alone on one side.
+      return essenceOfBalances(`${cells.slice(0, -1).join(' ')}=${cells.at(-1)}`);
+    case 'pairs':
+      return `pairs ${inChunks(cells, 2).map(String).sort().join('|')}`;
+    case 'shelves':
+      return `shelves ${cells.sort().join('|')}`;
+    default:
+      return `${arrangement} ${text}`;
+  }
 }
 
 const essenceOfBalances = (text: string) =>

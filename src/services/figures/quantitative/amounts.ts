@@ -32,7 +32,7 @@ function stars(count: number): PathShape[] {
   const star = ([x, y]: Point) =>
     polygonPath(
       upTo(10).map((corner) => {
-        const [radius, angle] = [corner % 2 ? 5.6 : 11.5, (corner * Math.PI) / 5];
+        const [radius, angle] = [corner % 2 ? 5.2 : 10.8, (corner * Math.PI) / 5];
         return [x + radius * Math.sin(angle), y + 1 - radius * Math.cos(angle)];
       })
     );

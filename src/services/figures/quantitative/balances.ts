@@ -56,11 +56,11 @@ function readParts(parts: string[]) {
 }
 
 /** Things stand in the middle of their pan, in more than one layer if they must. */
-const heapedOn = (pan: Box, layers: string[][], size: number) =>
+const heapedOn = (pan: Box, layers: string[][], size: number, pitch: number) =>
   layers.flatMap((layer, height) =>
     layer.map((image, at) =>
       squareCell(
-        centreOf(pan)[0] + (at - layer.length / 2) * (size + 4) + 2,
+        centreOf(pan)[0] + (at - (layer.length - 1) / 2) * pitch - size / 2,
         pan.y + pan.height - (height + 1) * (size + 2),
         size,
         image
@@ -90,8 +90,10 @@ const balanceStem = (frame: Frame): StemKind => ({
     const alone = pans.length === 2;
     const across = alone ? Math.max(2, fullest) : 2;
     const size = alone ? Math.min(TILE, Math.floor(284 / across) - 4) : 64;
+    // Two weights stand well apart where there is room, or 1 and 6 would read as 16.
+    const pitch = size + (alone && across === 2 ? 24 : 4);
     const [panWidth, panHeight] = [
-      across * (size + 4) + 8,
+      across * pitch + 8,
       Math.ceil(fullest / across) * (size + 2) + 4,
     ];
     const between = alone ? 48 : 14;
@@ -103,7 +105,9 @@ const balanceStem = (frame: Frame): StemKind => ({
       image: null,
       framed: false,
     }));
-    const things = pans.flatMap((pan, at) => heapedOn(regions[at]!, inChunks(pan, across), size));
+    const things = pans.flatMap((pan, at) =>
+      heapedOn(regions[at]!, inChunks(pan, across), size, pitch)
+    );
     const width = regions[regions.length - 1]!.x + panWidth;
     const height = frame.above + panHeight + frame.below;
     const line = asked ? askedLine(asked, width / 2, height + 20) : { cells: [], signs: [] };

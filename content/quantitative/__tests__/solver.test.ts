@@ -1,0 +1,69 @@
+import { answerFaults } from '../solver';
+import { essenceOf } from '../solver/read';
+import { numeral, withNumerals } from './figures';
+
+const faultsOf = (stem, key, ...wrong) =>
+  answerFaults(withNumerals(stem), numeral(key), wrong.map(numeral));
+
+const SOLVED = [
+  ['train|3|?|11|15|19', 7],
+  ['flags|2|5|5|2|5|?', 5],
+  ['boxes|?|24|12|6', 48],
+  ['stones|5|8|4|7|3|?', 6],
+  ['houses|3|5|9|15|23|?', 33],
+  ['balloons|4|28|8|25|16|?|32|19', 22],
+  ['boxes|4|13|31|67|?', 139],
+  ['boxes|?|9|23|32|55|87', 14],
+  ['arrows|2|4|5|7|9|?', 11],
+  ['machine|2|4|5|10|?|18', 9],
+  ['cards|2|9|5|15|11|27|8|?', 21],
+  ['board|3|10|13|6|2|8|7|6|?', 13],
+  ['net|5|10|7|14|5|3|70|50|?', 21],
+  ['bricks|50|_|_|5|?|13', 16],
+  ['bond|4|?|9', 5],
+  ['shelves|2|7|4|7|?|2', 4],
+  ['scales|7 8=2 ?', 13],
+  ['hanger|circle=triangle 6|circle triangle=26|triangle', 10],
+];
+
+describe('the solver', () => {
+  test.each(SOLVED)('accepts %s with the key %i', (stem, key) => {
+    expect(faultsOf(stem, key, key + 1, key + 10)).toEqual([]);
+  });
+
+  test.each(SOLVED)('rejects %s with a wrong key', (stem, key) => {
+    expect(faultsOf(stem, key + 1, key + 10)).toEqual(['the key fits no rule']);
+  });
+
+  test.each([
+    ['doubling or growing steps', 'boxes|1|2|4|?', 8, 7],
+    ['adding or multiplying, from one pair', 'arrows|2|4|5|?', 10, 7],
+    ['counting on or adding the two before', 'boxes|1|2|3|?', 4, 5],
+    ['rows or columns', 'board|1|2|2|2|3|6|3|4|?', 12, 10],
+    ['adding nine or swapping digits', 'arrows|12|21|34|43|25|?', 34, 52],
+    ['balances that say too little', 'scales|circle triangle=10|circle', 4, 6],
+  ])('rejects a choice between %s', (_, stem, key, rival) => {
+    expect(faultsOf(stem, key, rival)).toEqual([expect.stringContaining(`n:${rival} also fits`)]);
+  });
+
+  test('reads pictured amounts as numbers', () => {
+    const stem = 'train|dots:2|dots:4|dots:6|?';
+    expect(answerFaults(stem, 'dots:8', ['dots:7'])).toEqual([]);
+    expect(answerFaults(stem, 'dots:7', ['dots:8'])).toHaveLength(2);
+  });
+});
+
+describe('the essence of a stem', () => {
+  const alike = (one, other) => essenceOf(withNumerals(one)) === essenceOf(withNumerals(other));
+
+  test('ignores decoration and the order of examples', () => {
+    expect(alike('train|dots:2|dots:4|?', 'flags|2|4|?')).toBe(true);
+    expect(alike('bond|4|?|9', 'scales|9=4 ?')).toBe(true);
+    expect(alike('arrows|1|3|5|7|2|?', 'cards|5|7|1|3|2|?')).toBe(true);
+  });
+
+  test('keeps the numbers and the gap', () => {
+    expect(alike('train|2|4|6|?', 'train|2|4|?|8')).toBe(false);
+    expect(alike('bond|4|?|9', 'bond|4|9|?')).toBe(false);
+  });
+});
