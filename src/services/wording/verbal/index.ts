@@ -1,3 +1,9 @@
 import type { AreaWording } from '../types';
+import { sentences, slips } from './sentences';
+import { skillId, skills } from './skills';
 
-export const verbalWording: AreaWording = { skills: {}, sentences: {}, slips: {} };
+export const verbalWording: AreaWording = {
+  skills: Object.fromEntries(Object.entries(skills).map(([name, skill]) => [skillId(name), skill])),
+  sentences,
+  slips,
+};

@@ -1,0 +1,32 @@
+import type { IdeaWords } from './types';
+
+export const materials = {
+  wood: {
+    en: ['[is|are] made of wood', '[is|are] not made of wood'],
+    es: ['[es|son] de madera', 'no [es|son] de madera'],
+  },
+  metal: {
+    en: ['[is|are] made of metal', '[is|are] not made of metal'],
+    es: ['[es|son] de metal', 'no [es|son] de metal'],
+  },
+  paper: {
+    en: ['[is|are] made of paper', '[is|are] not made of paper'],
+    es: ['[es|son] de papel', 'no [es|son] de papel'],
+  },
+  cloth: {
+    en: ['[is|are] made of cloth', '[is|are] not made of cloth'],
+    es: ['[es|son] de tela', 'no [es|son] de tela'],
+  },
+  glass: {
+    en: ['[is|are] made with glass', '[has|have] no glass'],
+    es: ['tiene[|n] vidrio', 'no tiene[|n] vidrio'],
+  },
+  flour: {
+    en: ['[is|are] made from dough or batter', '[is|are] not made from dough'],
+    es: ['se hace[|n] con masa', 'no se hace[|n] con masa'],
+  },
+  milk: {
+    en: ['[is|are] made from milk', '[is|are] not made from milk'],
+    es: ['se hace[|n] con leche', 'no se hace[|n] con leche'],
+  },
+} satisfies IdeaWords;
