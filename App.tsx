@@ -11,7 +11,9 @@ import { StoreContext, usePonderoo } from '@/hooks/usePonderoo';
 import { ScreenStack } from '@/navigation/ScreenStack';
 import { TroubleScreen } from '@/screens/TroubleScreen';
 import type { PonderooStore } from '@/store';
-import { paperTheme } from '@/theme/paper';
+
+// The primitives give Paper its colours. Importing its MD3LightTheme would bundle all of Paper.
+const paperTheme = { dark: false };
 
 void SplashScreen.preventAutoHideAsync();
 

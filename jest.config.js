@@ -4,7 +4,10 @@ const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@assets/(.*)$': '<rootDir>/assets/$1',
 };
-const babel = preset.transform['\\.[jt]sx?$'];
+const SCRIPTS = '\\.[jt]sx?$';
+const [transformer, options] = preset.transform[SCRIPTS];
+const plugins = [require.resolve('./src/__tests__/support/importAsRequire')];
+const babel = [transformer, { ...options, plugins }];
 
 module.exports = {
   testTimeout: 60_000,
@@ -15,6 +18,7 @@ module.exports = {
       moduleNameMapper,
       transform: {
         ...preset.transform,
+        [SCRIPTS]: babel,
         '\\.webp$': 'jest-expo/src/preset/assetFileTransformer.js',
       },
     },
@@ -24,7 +28,7 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
       moduleNameMapper,
       resolver: 'react-native-worklets/jest/resolver.js',
-      transform: { '\\.mjs$': babel },
+      transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
       transformIgnorePatterns: [
         '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|lucide))',
       ],

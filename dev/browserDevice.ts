@@ -3,7 +3,9 @@ import { loadBankFile } from '@/device/native/bankFiles';
 import { systemSpeech } from '@/device/native/speech';
 import { system } from '@/device/native/system';
 import { browserDatabase } from './browserDatabase';
+import { browserKeychain } from './standIns/browserKeychain';
 import { DragPager } from './standIns/DragPager';
+import { framePrinter } from './standIns/framePrinter';
 import { recordingSpeech } from './standIns/recordingSpeech';
 
 /** The browser's device, changed by the address's options, which docs/development.md lists. */
@@ -13,6 +15,7 @@ export function browserDevice(options: URLSearchParams): Device {
   const log = {
     speech: recorder.recording,
     vibrations: [] as string[],
+    printed: [] as string[],
     awake: false,
     bankBroken: options.get('bank') === 'broken',
   };
@@ -22,6 +25,8 @@ export function browserDevice(options: URLSearchParams): Device {
     ...system,
     database: browserDatabase,
     speech: voice ? recorder.engine : systemSpeech,
+    keychain: browserKeychain,
+    printer: framePrinter(log.printed),
     loadPager: async () => DragPager,
     loadBankFile: async (name) => (log.bankBroken ? [{ id: 'broken' }] : loadBankFile(name)),
     vibrate: async (outcome) => void log.vibrations.push(outcome),

@@ -20,7 +20,5 @@ export const artFiles = {
   'pear': require('./pear.webp') as number,
   'kite': require('./kite.webp') as number,
   'star': require('./star.webp') as number,
-  'glass-of-milk': require('./glass-of-milk.webp') as number,
   'backhand-index-pointing-up': require('./backhand-index-pointing-up.webp') as number,
-  'party-popper': require('./party-popper.webp') as number,
 };

@@ -14,15 +14,7 @@ const avatarFiles = [
   't-rex',
 ];
 
-const artFiles = [
-  'red-apple',
-  'pear',
-  'kite',
-  'star',
-  'glass-of-milk',
-  'backhand-index-pointing-up',
-  'party-popper',
-];
+const artFiles = ['red-apple', 'pear', 'kite', 'star', 'backhand-index-pointing-up'];
 
 // Animals, vehicles, treats and toys take turns, so any run of stickers is varied.
 const stickerFiles = [

@@ -1,12 +1,16 @@
 import type { Clock } from './clock';
 import type { DatabaseFile } from './database';
+import type { Keychain } from './keychain';
 import type { Pager } from './pager';
+import type { Printer } from './printer';
 import type { SpeechEngine } from './speech';
 
 /** Everything that the app needs from the machine it runs on. An entry point hands one in. */
 export interface Device {
   database: DatabaseFile;
   speech: SpeechEngine;
+  keychain: Keychain;
+  printer: Printer;
   clock: Clock;
   /** The code of the device's first language, such as `es`. */
   languageCode: string | null;

@@ -4,7 +4,7 @@ import type { Clock } from '@/device/clock';
 import { usePonderoo } from './usePonderoo';
 
 /** Looks at the clock again and again, and redraws only when the reading changes. */
-function useClockReading(everyMs: number, read: (clock: Clock) => number): number {
+export function useClockReading<Reading>(everyMs: number, read: (clock: Clock) => Reading) {
   const clock = usePonderoo(({ device }) => device.clock);
   const watch = useCallback(
     (look: () => void) => {

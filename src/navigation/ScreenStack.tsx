@@ -35,6 +35,14 @@ const PARENT_SCREENS = [
   'LearnerForm',
   'Settings',
   'PastReview',
+  'Reports',
+  'Skill',
+  'RehearsalDetail',
+  'History',
+  'Plan',
+  'Worksheets',
+  'ParentPin',
+  'About',
 ] satisfies (keyof ParentRoutes)[];
 
 const isForParents = ({ name }: { name: string }) =>

@@ -1,13 +1,21 @@
 /** Everything past Home. It loads, with its libraries, once the first screen is showing. */
+export { AboutScreen as About } from '@/screens/AboutScreen';
 export { BreakScreen as Break } from '@/screens/BreakScreen';
 export { DemonstrationScreen as Demonstration } from '@/screens/DemonstrationScreen';
+export { HistoryScreen as History } from '@/screens/HistoryScreen';
 export { LearnerFormScreen as LearnerForm } from '@/screens/LearnerFormScreen';
 export { ParentAreaScreen as ParentArea } from '@/screens/ParentAreaScreen';
+export { ParentPinScreen as ParentPin } from '@/screens/ParentPinScreen';
+export { PlanScreen as Plan } from '@/screens/PlanScreen';
 export { PlayerScreen as Player } from '@/screens/PlayerScreen';
 export { PracticeSetupScreen as PracticeSetup } from '@/screens/PracticeSetupScreen';
 export { ProfilesScreen as Profiles } from '@/screens/ProfilesScreen';
 export { RehearsalChooserScreen as RehearsalChooser } from '@/screens/RehearsalChooserScreen';
+export { RehearsalDetailScreen as RehearsalDetail } from '@/screens/RehearsalDetailScreen';
+export { ReportsScreen as Reports } from '@/screens/ReportsScreen';
 export { ReviewScreen as PastReview, ReviewScreen as Review } from '@/screens/ReviewScreen';
 export { SessionResultsScreen as Results } from '@/screens/SessionResultsScreen';
 export { SettingsScreen as Settings } from '@/screens/SettingsScreen';
+export { SkillScreen as Skill } from '@/screens/SkillScreen';
 export { StickersScreen as Stickers } from '@/screens/StickersScreen';
+export { WorksheetsScreen as Worksheets } from '@/screens/WorksheetsScreen';

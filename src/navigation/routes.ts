@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Area } from '@/services/bank/vocabulary';
+import type { Area, Grade } from '@/services/bank/vocabulary';
 
 /** Shown for the chosen learner, in that learner's language. */
 export type LearnerRoutes = {
@@ -25,6 +25,14 @@ export type ParentRoutes = {
   LearnerForm: { learnerId: string } | undefined;
   Settings: undefined;
   PastReview: { sessionId: string };
+  Reports: undefined;
+  Skill: { learnerId: string; grade: Grade; area: Area; skill: string };
+  RehearsalDetail: { sessionId: string };
+  History: undefined;
+  Plan: undefined;
+  Worksheets: undefined;
+  ParentPin: undefined;
+  About: undefined;
 };
 
 export type Routes = LearnerRoutes &

@@ -1,9 +1,17 @@
-import { artFiles } from '@assets/art';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { AreaEmblem } from '@/components/home';
-import { Copy, grow, Notice, Page, PillButton, RoundButton, Row } from '@/components/primitives';
+import {
+  Copy,
+  grow,
+  mascotFiles,
+  Notice,
+  Page,
+  PillButton,
+  RoundButton,
+  Row,
+} from '@/components/primitives';
 import { usePonderoo } from '@/hooks/usePonderoo';
 import { useSessionExits } from '@/hooks/useSessionExits';
 import { useStrings } from '@/hooks/useStrings';
@@ -35,7 +43,7 @@ export function BreakScreen() {
       }
     >
       <Notice
-        picture={artFiles['glass-of-milk']}
+        picture={mascotFiles.cheering}
         title={strings.breakTitle}
         detail={strings.breakDetail}
       />

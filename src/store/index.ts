@@ -6,6 +6,7 @@ import { bankSlice, type BankSlice } from './slices/bankSlice';
 import { householdSlice, type HouseholdSlice } from './slices/householdSlice';
 import { lifecycleSlice, type LifecycleSlice } from './slices/lifecycleSlice';
 import { parentGateSlice, type ParentGateSlice } from './slices/parentGateSlice';
+import { parentPinSlice, type ParentPinSlice } from './slices/parentPinSlice';
 import { playSlice, type PlaySlice } from './slices/playSlice';
 import { sceneSlice, type SceneSlice } from './slices/sceneSlice';
 import { storageSlice, type StorageSlice } from './slices/storageSlice';
@@ -14,6 +15,7 @@ export type PonderooState = { device: Device } & BankSlice &
   HouseholdSlice &
   LifecycleSlice &
   ParentGateSlice &
+  ParentPinSlice &
   PlaySlice &
   StorageSlice &
   SceneSlice;
@@ -28,6 +30,7 @@ export function launch(device: Device): PonderooStore {
     ...householdSlice(firstSettings(device.languageCode))(set, get),
     ...lifecycleSlice(set, get),
     ...parentGateSlice(set, get),
+    ...parentPinSlice(set, get),
     ...playSlice(set, get),
     ...storageSlice(set, get),
     ...sceneSlice(createNarrator(device.speech))(set, get),

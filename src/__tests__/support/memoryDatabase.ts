@@ -7,10 +7,21 @@ export function memoryDatabase(bytes = undefined) {
   let sqlite;
   let generation = 0;
 
+  /** Cuts off the connection, as the end of the app's process would. */
+  function shutDown() {
+    generation++;
+    bytes = sqlite?.export() ?? bytes;
+    sqlite?.close();
+    sqlite = undefined;
+    return bytes && new Uint8Array(bytes);
+  }
+
   const file = {
     keptFiles: [],
     /** Called before every statement; it may throw to make that statement fail. */
     beforeStatement: (_statement) => {},
+    /** Returns a copy of the file. */
+    shutDown,
 
     /** Reads the file directly, past the app. */
     rows(statement, values = []) {
@@ -22,8 +33,8 @@ export function memoryDatabase(bytes = undefined) {
 
     async open() {
       const { Database } = await engine;
-      sqlite = new Database(sqlite ? sqlite.export() : bytes);
-      const opened = ++generation;
+      sqlite = new Database(shutDown());
+      let opened = generation;
       const guarded =
         (run) =>
         async (statement, values = undefined) => {
@@ -35,13 +46,13 @@ export function memoryDatabase(bytes = undefined) {
         all: guarded(file.rows),
         run: guarded((statement, values) => void sqlite.run(statement, values)),
         script: guarded((statements) => void sqlite.exec(statements)),
-        close: async () => {},
+        close: async () => void (opened = null),
       };
     },
 
     async setAside() {
-      file.keptFiles.push(sqlite.export());
-      sqlite = bytes = undefined;
+      file.keptFiles.push(shutDown());
+      bytes = undefined;
     },
   };
   return file;

@@ -17,12 +17,26 @@ export function testClock(start = '2027-03-10T15:00:00Z') {
   };
 }
 
+function memoryKeychain() {
+  let kept = null;
+  return {
+    read: jest.fn(async () => kept),
+    write: jest.fn(async (secret) => void (kept = secret)),
+    erase: jest.fn(async () => void (kept = null)),
+  };
+}
+
 export function testDevice(changes = {}) {
   const { engine, recording } = recordingSpeech();
   return {
     recording,
     database: memoryDatabase(),
     speech: engine,
+    keychain: memoryKeychain(),
+    printer: {
+      embed: jest.fn(async () => 'data:image/webp;base64,'),
+      print: jest.fn(async () => {}),
+    },
     clock: testClock(),
     languageCode: 'en',
     vibrate: jest.fn(async () => {}),

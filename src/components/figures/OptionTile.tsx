@@ -9,7 +9,7 @@ import type { Option } from '@/services/bank/question';
 import type { Area } from '@/services/bank/vocabulary';
 import { captionTile, describeTile } from '@/services/figures';
 import { OPTION_BORDER, type Fit } from '@/services/figures/fit';
-import { palette, radius, tones } from '@/theme';
+import { palette, radius, space, tones } from '@/theme';
 import { Arrive } from '../motion';
 import { Art, Copy, Disc } from '../primitives';
 import { TileView } from './TileView';
@@ -75,7 +75,7 @@ export const OptionTile = memo(function OptionTile(props: OptionTileProps) {
         />
       )}
       <TileView image={option.image} size={fit.figureSize} />
-      <View style={{ minHeight: props.captionHeight, maxWidth: '100%' }}>
+      <View style={[styles.caption, { minHeight: Math.max(0, props.captionHeight - space.xs) }]}>
         {revealed && props.captionHeight > 0 && (
           <Copy variant="caption" color={palette.quiet} centered>
             {captionTile(option.image, language)}
@@ -111,10 +111,11 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
+  caption: { maxWidth: '100%', justifyContent: 'center' },
   settled: { borderColor: palette.hairline },
   pressed: { transform: [{ scale: 0.95 }] },
-  ring: { position: 'absolute', inset: -4, borderWidth: 4, borderRadius: radius.md + 2 },
-  apart: { borderColor: tones.right.strong, borderStyle: 'dashed', inset: -6 },
+  ring: { position: 'absolute', inset: -3, borderWidth: 5, borderRadius: radius.md + 1 },
+  apart: { borderColor: tones.right.strong, borderStyle: 'dashed', inset: -5 },
   badge: { position: 'absolute', top: -9, right: -6 },
   hand: { position: 'absolute', bottom: -46 },
 });

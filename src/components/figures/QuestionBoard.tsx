@@ -40,6 +40,8 @@ interface QuestionBoardProps {
   chosenId: string | null;
   /** Marks the key and a wrong choice, and names the pictures. */
   revealed: boolean;
+  /** No room is kept for the pictures' names. */
+  neverRevealed?: boolean;
   /** The highlights of the step or hint that is showing. */
   show: string | null;
   /** A hand points at the chosen option. */
@@ -49,16 +51,16 @@ interface QuestionBoardProps {
 
 /** A question's stem and options, as large as the room allows. */
 export function QuestionBoard(props: QuestionBoardProps) {
-  const { question, language, chosenId, show } = props;
+  const { question, language, chosenId, show, neverRevealed } = props;
   const { width, height, beside } = props.room;
   const { fontScale } = useWindow();
   const { layout, captionHeight, fit } = useMemo(() => {
     const layout = question.stemImage ? layOutStem(question.stemImage) : null;
-    const lines = captionLines(question);
-    const captionHeight = lines && lines * typeScale.caption.lineHeight * fontScale + space.xs;
+    const lines = neverRevealed ? 0 : captionLines(question);
+    const captionHeight = lines && lines * typeScale.caption.lineHeight * fontScale + space.sm;
     const fit = fitBoard(layout, question.options.length, { width, height, beside }, captionHeight);
     return { layout, captionHeight, fit };
-  }, [question, width, height, beside, fontScale]);
+  }, [question, width, height, beside, fontScale, neverRevealed]);
 
   const rows = inChunks(question.options, fit.columns);
   return (

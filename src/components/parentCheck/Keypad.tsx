@@ -11,13 +11,14 @@ import { Copy, Row } from '../primitives';
 
 interface KeypadProps {
   typed: string;
+  shortest: number;
   longest: number;
   disabled: boolean;
   onType: (typed: string) => void;
   onSubmit: () => void;
 }
 
-export function Keypad({ typed, longest, disabled, onType, onSubmit }: KeypadProps) {
+export function Keypad({ typed, shortest, longest, disabled, onType, onSubmit }: KeypadProps) {
   const { erase, submit } = useStrings(parentCheckStrings);
   const key = (label: string, face: ReactElement, onPress: () => void, off = disabled) => (
     <TouchableRipple
@@ -49,7 +50,7 @@ export function Keypad({ typed, longest, disabled, onType, onSubmit }: KeypadPro
       submit,
       <Check color={palette.card} size={28} strokeWidth={3} />,
       onSubmit,
-      disabled || !typed
+      disabled || typed.length < shortest
     ),
   ];
   return (

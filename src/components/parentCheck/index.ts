@@ -1,1 +1,2 @@
 export { ParentChallenge } from './ParentChallenge';
+export { SecretDigits } from './SecretDigits';

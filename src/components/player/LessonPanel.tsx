@@ -6,7 +6,7 @@ import { useWindow } from '@/hooks/useWindow';
 import { playerStrings } from '@/i18n/player';
 import { palette, radius, space } from '@/theme';
 import { grow, PillButton, Row, share } from '../primitives';
-import { LessonControls, LessonHeading, LessonText } from './LessonParts';
+import { LessonControls, LessonHeading, LessonText, StepDots } from './LessonParts';
 
 const ROOMY_HEIGHT = 740;
 
@@ -23,7 +23,9 @@ export function LessonPanel({ lesson, wide, onNext }: LessonPanelProps) {
   return (
     <View testID="lesson" style={[styles.panel, wide && styles.wide]}>
       <View role="alert" style={[grow, styles.words]}>
-        <LessonHeading lesson={lesson} />
+        <LessonHeading lesson={lesson}>
+          <StepDots lesson={lesson} />
+        </LessonHeading>
         <ScrollView key={lesson.step} tabIndex={0} nestedScrollEnabled persistentScrollbar>
           <LessonText lesson={lesson} roomy={tablet || height >= ROOMY_HEIGHT} />
         </ScrollView>

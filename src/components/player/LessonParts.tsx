@@ -2,13 +2,24 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
 import type { Lesson } from '@/hooks/useLesson';
 import { useStrings } from '@/hooks/useStrings';
 import { playerStrings } from '@/i18n/player';
 import { palette, tones } from '@/theme';
 import { Copy, Disc, grow, RoundButton, Row } from '../primitives';
 
-export function LessonHeading({ lesson }: { lesson: Lesson }) {
+export function StepDots({ lesson: { area, steps, step } }: { lesson: Lesson }) {
+  return steps.map((_, at) => (
+    <Disc
+      key={at}
+      size={at === step ? 12 : 8}
+      color={at === step ? tones[area].strong : palette.hairline}
+    />
+  ));
+}
+
+export function LessonHeading({ lesson, children }: { lesson: Lesson; children: ReactNode }) {
   const { howItWorks } = useStrings(playerStrings);
   const { strong } = tones[lesson.area];
   return (
@@ -17,13 +28,7 @@ export function LessonHeading({ lesson }: { lesson: Lesson }) {
       <Copy variant="strong" color={strong} role="heading" aria-level={2} style={grow}>
         {howItWorks}
       </Copy>
-      {lesson.steps.map(({ step }) =>
-        step === lesson.step ? (
-          <Disc key={step} size={12} color={strong} />
-        ) : (
-          <Disc key={step} size={8} color={palette.hairline} />
-        )
-      )}
+      {children}
     </Row>
   );
 }
@@ -43,7 +48,7 @@ export function LessonText({ lesson, roomy }: { lesson: Lesson; roomy: boolean }
         {verdict && (
           <Copy
             variant={step === null ? strong : plain}
-            color={tones[slip ? 'wrong' : 'right'].strong}
+            color={step === null ? tones[slip ? 'wrong' : 'right'].strong : palette.quiet}
             testID="verdict"
           >
             {verdict}{' '}

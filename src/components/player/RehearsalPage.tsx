@@ -24,6 +24,7 @@ export const RehearsalPage = memo(function RehearsalPage({ order }: { order: num
           language={language}
           chosenId={item.selectedOptionId}
           revealed={false}
+          neverRevealed
           show={null}
           onChoose={choose}
         />

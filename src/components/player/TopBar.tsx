@@ -32,7 +32,7 @@ export const TopBar = memo(function TopBar({ onLeave }: { onLeave: () => void })
       <RoundButton label={strings.leave} icon={X} onPress={onLeave} />
       {form ? (
         <Copy variant={tablet ? 'title' : 'label'} style={grow} maxFontSizeMultiplier={1.3}>
-          {common.areas[area]} · {common.form(form)}
+          {[common.areas[area], common.form(form)].join(tablet ? ' · ' : '\n')}
         </Copy>
       ) : (
         <View style={styles.track}>

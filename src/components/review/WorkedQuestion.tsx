@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useLesson } from '@/hooks/useLesson';
 import { useLanguage } from '@/hooks/useStrings';
 import { useWindow } from '@/hooks/useWindow';
@@ -6,7 +5,7 @@ import { promptOf, type Question } from '@/services/bank/question';
 import { columnWidth, space } from '@/theme';
 import { QuestionBoard } from '../figures';
 import { LessonControls, LessonHeading, LessonText } from '../player';
-import { Copy, grow, Row } from '../primitives';
+import { Copy } from '../primitives';
 
 const BOARD_HEIGHT = 310;
 
@@ -35,12 +34,9 @@ export function WorkedQuestion({ question, chosenId, wide }: WorkedQuestionProps
         revealed
         show={lesson.show}
       />
-      <Row>
-        <View style={grow}>
-          <LessonHeading lesson={lesson} />
-        </View>
+      <LessonHeading lesson={lesson}>
         <LessonControls lesson={lesson} />
-      </Row>
+      </LessonHeading>
       <LessonText lesson={lesson} roomy />
     </>
   );

@@ -3,6 +3,8 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { Device } from '..';
 import { loadBankFile } from './bankFiles';
 import { databaseFile } from './databaseFile';
+import { systemKeychain } from './keychain';
+import { systemPrinter } from './printer';
 import { systemSpeech } from './speech';
 import { system } from './system';
 
@@ -10,6 +12,8 @@ export const phone: Device = {
   ...system,
   database: databaseFile,
   speech: systemSpeech,
+  keychain: systemKeychain,
+  printer: systemPrinter,
   loadBankFile,
   loadPager: async () => (await import('./SwipePager')).SwipePager,
   vibrate: (outcome) =>

@@ -7,7 +7,9 @@ export const STEM_PADDING = space.sm;
 export const BOARD_GAP = space.snug;
 
 const LARGEST_OPTION = 190;
-const LARGEST_FREE_OPTION = 140;
+
+/** How much larger than the stem's own tiles an option may be, where size means nothing. */
+const MOST_ENLARGED = 1.45;
 
 /** The space that a question and its options may fill. */
 export interface Room {
@@ -59,9 +61,9 @@ function fitInColumns(
     across / (columns * TILE + besideWidth),
     down / (rows * TILE + aboveHeight)
   );
-  // Where size means nothing, options grow into whatever the stem leaves.
   const free = Math.min(
-    LARGEST_FREE_OPTION,
+    LARGEST_OPTION,
+    MOST_ENLARGED * stemScale * TILE,
     (across - besideWidth * stemScale) / columns,
     (down - aboveHeight * stemScale) / rows
   );

@@ -18,6 +18,9 @@ export const MIGRATIONS = [
     lockedAt REAL
   );
 
+  -- Has its row once this install has set a parent PIN.
+  CREATE TABLE keychainClaim (id INTEGER PRIMARY KEY CHECK (id = 1));
+
   CREATE TABLE profiles (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 20),

@@ -1,0 +1,31 @@
+import { PAGE_MARGIN_POINTS } from '@/device/printer';
+import { palette } from '@/theme/palette';
+
+/**
+ * 670 px fits inside the margins of both A4 and Letter. Nothing rests on a background, which
+ * printers leave out, and the screen's pale frames are darkened to show in black and white.
+ */
+export const SHEET_STYLES = `
+@page { margin: ${PAGE_MARGIN_POINTS}pt }
+* { margin: 0; box-sizing: border-box }
+body { width: 670px; margin: auto; font: 15px/1.3 system-ui, sans-serif; color: ${palette.text};
+  -webkit-text-size-adjust: 100% }
+header { padding-bottom: 6px; border-bottom: 2px solid }
+header div { display: flex; justify-content: space-between; align-items: baseline; gap: 16px }
+header span { font-size: 13px; white-space: nowrap }
+h1 { font-size: 19px }
+h2 { font-size: 15px; font-weight: 600; margin-bottom: 4px }
+section { break-inside: avoid; padding: 9px 0; border-bottom: 1px solid ${palette.outline} }
+svg { display: block; width: 100%; height: auto }
+path[stroke="${palette.hairline}"] { stroke: ${palette.outline} }
+.board { display: flex; flex-direction: column; align-items: center; gap: 10px }
+.options { display: flex; justify-content: center; gap: 6px 8px }
+.beside { flex-direction: row; justify-content: space-between }
+.beside .options { flex-wrap: wrap; width: 256px }
+figure { width: min-content; text-align: center; font-size: 13px }
+.tile { box-sizing: content-box; flex: none; border: 1.5px solid; border-radius: 10px }
+.key { break-before: page }
+.key section { padding: 6px 0 }
+.answer { display: flex; align-items: center; gap: 14px; font-size: 14px }
+.answer b { flex: none; width: 3.4em; font-size: 16px }
+`;
