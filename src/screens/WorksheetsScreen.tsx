@@ -38,7 +38,7 @@ export function WorksheetsScreen() {
   const language = useLanguage();
   const bank = usePonderoo((state) => state.bank);
   const { preparing, print } = useSheetPrinting();
-  const learner = useReportedLearner();
+  const { learner } = useReportedLearner();
   const [order, setOrder] = useState<SheetOrder>({
     grade: learner?.grade ?? 'K',
     area: 'verbal',
