@@ -2,7 +2,7 @@ import type { Question } from '../bank/question';
 import { distinct, sumOf } from '../collections';
 import type { Dice } from '../random';
 import type { SessionType } from '../session/types';
-import { aimFor, levelFrom, type PastAnswer } from './level';
+import { computeExcessById, computeTargetExcess, levelFrom, type PastAnswer } from './level';
 
 export const RECENT_SESSIONS = 3;
 
@@ -15,8 +15,8 @@ export interface AreaHistory {
   answers: PastAnswer[];
 }
 
-/** Steps away from the aim, so that a session mixes easier and harder questions. */
-const SWAY = [-1, 0, 1, 0];
+/** Added to the target in turn, so that a session mixes easier and harder questions. */
+const TARGET_VARIATION = [-1, 1, 0];
 
 /** For each recent group, how strongly to avoid it: a rehearsal's least, then the oldest. */
 function groupStaleness({ recent, seen }: AreaHistory): Map<string, number> {
@@ -48,17 +48,18 @@ export function chooseQuestions(pool: Question[], history: AreaHistory, count: n
   const staleness = groupStaleness(history);
   const lastSeen = new Map(history.seen.map(({ questionId, ordinal }) => [questionId, ordinal]));
   const level = levelFrom(history.answers);
-  const unseen = pool.filter(({ id }) => !lastSeen.has(id));
-  const aim = level === null ? null : aimFor(level, pool, unseen, count);
+  const excessById = computeExcessById(pool);
+  const getExcess = ({ id }: Question) => excessById.get(id)!;
+  const unseenExcesses = pool.filter(({ id }) => !lastSeen.has(id)).map(getExcess);
+  const target = level === null ? null : computeTargetExcess(level, pool, unseenExcesses, count);
+  const getDeviation = (question: Question) => (target === null ? 0 : getExcess(question) - target);
 
   const chosen: Question[] = [];
   let candidates = dice.shuffle(pool);
   while (chosen.length < count && candidates.length > 0) {
-    // Whatever the earlier picks missed the aim by, this one makes up.
-    const wanted =
-      aim === null
-        ? null
-        : aim + sumOf(chosen, (q) => aim - q.difficulty) + SWAY[chosen.length % SWAY.length]!;
+    // Each pick also corrects the earlier picks' total deviation from the target.
+    const idealDeviation =
+      TARGET_VARIATION[chosen.length % TARGET_VARIATION.length]! - sumOf(chosen, getDeviation);
     const { question: best } = candidates
       .map((question) => ({
         question,
@@ -66,7 +67,7 @@ export function chooseQuestions(pool: Question[], history: AreaHistory, count: n
           staleness.get(question.similarGroup) ?? 0,
           Number(lastSeen.has(question.id)),
           chosen.filter(({ skill }) => skill === question.skill).length,
-          wanted === null ? 0 : Math.abs(question.difficulty - wanted),
+          Math.abs(getDeviation(question) - idealDeviation),
           lastSeen.get(question.id) ?? 0,
         ],
       }))

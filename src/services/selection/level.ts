@@ -1,5 +1,5 @@
 import type { Question } from '../bank/question';
-import { sumOf } from '../collections';
+import { groupBy, sumOf } from '../collections';
 
 export interface PastAnswer {
   difficulty: number;
@@ -13,11 +13,14 @@ const FEWEST_ANSWERS = 5;
 const COMFORTABLE_ACCURACY = 0.7;
 const LEVELS_PER_ACCURACY = 5;
 
-/** How far one session may lean from the questions still unseen. */
-const FURTHEST_LEAN = 0.75;
+/** The largest change, in levels, that adapting makes to a session's mean difficulty. */
+const MAX_OFFSET = 0.6;
 
-/** How much harder than the whole pool the unseen questions may become. */
-const STEEPEST_REMAINDER = 0.25;
+/** The largest mean excess difficulty that easing may leave among the unseen questions. */
+const MAX_UNSEEN_EXCESS = 0.25;
+
+/** The group rules leave no choice among the last unseen questions, so they carry no excess. */
+const UNSEEN_RESERVE = 30;
 
 const meanDifficulty = (items: { difficulty: number }[]) =>
   sumOf(items, ({ difficulty }) => difficulty) / items.length;
@@ -29,15 +32,29 @@ export function levelFrom(answers: PastAnswer[]): number | null {
   return meanDifficulty(answers) + (accuracy - COMFORTABLE_ACCURACY) * LEVELS_PER_ACCURACY;
 }
 
+/** Maps each question's id to its difficulty minus the mean difficulty of its skill. */
+export function computeExcessById(pool: Question[]): Map<string, number> {
+  const entries = [...groupBy(pool, ({ skill }) => skill).values()].flatMap((questions) => {
+    const skillMean = meanDifficulty(questions);
+    return questions.map(({ id, difficulty }) => [id, difficulty - skillMean] as const);
+  });
+  return new Map(entries);
+}
+
 /**
- * The mean difficulty for the next `count` questions. Unseen questions always come first, so every
- * easy one taken now is missing later: the aim never leaves a wall of hard ones behind.
+ * The mean excess difficulty to aim for in a session of `count` questions. Unseen questions always
+ * come first, so each easy one used now is missing later: easing stops, and is gradually paid back,
+ * before only hard ones remain.
  */
-export function aimFor(level: number, pool: Question[], unseen: Question[], count: number): number {
-  const source = unseen.length > count ? unseen : pool;
-  const mean = meanDifficulty(source);
-  const leaning = Math.min(Math.max(level, mean - FURTHEST_LEAN), mean + FURTHEST_LEAN);
-  const hardestRemainder = (meanDifficulty(pool) + STEEPEST_REMAINDER) * (source.length - count);
-  const easiestAffordable = (mean * source.length - hardestRemainder) / count;
-  return Math.max(leaning, Math.min(easiestAffordable, mean));
+export function computeTargetExcess(
+  level: number,
+  pool: Question[],
+  unseenExcesses: number[],
+  count: number
+): number {
+  const offset = Math.min(Math.max(level - meanDifficulty(pool), -MAX_OFFSET), MAX_OFFSET);
+  const adjustableCount = unseenExcesses.length - count - UNSEEN_RESERVE;
+  if (adjustableCount < 0) return offset;
+  const overflow = sumOf(unseenExcesses, (excess) => excess) - MAX_UNSEEN_EXCESS * adjustableCount;
+  return Math.max(offset, Math.min(overflow / count, MAX_UNSEEN_EXCESS));
 }
