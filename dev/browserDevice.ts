@@ -5,7 +5,7 @@ import { system } from '@/device/native/system';
 import { browserDatabase } from './browserDatabase';
 import { browserKeychain } from './standIns/browserKeychain';
 import { DragPager } from './standIns/DragPager';
-import { framePrinter } from './standIns/framePrinter';
+import { createFramePrinter } from './standIns/framePrinter';
 import { recordingSpeech } from './standIns/recordingSpeech';
 
 /** The browser's device, changed by the address's options, which docs/development.md lists. */
@@ -26,7 +26,7 @@ export function browserDevice(options: URLSearchParams): Device {
     database: browserDatabase,
     speech: voice ? recorder.engine : systemSpeech,
     keychain: browserKeychain,
-    printer: framePrinter(log.printed),
+    printer: createFramePrinter(log.printed),
     loadPager: async () => DragPager,
     loadBankFile: async (name) => (log.bankBroken ? [{ id: 'broken' }] : loadBankFile(name)),
     vibrate: async (outcome) => void log.vibrations.push(outcome),

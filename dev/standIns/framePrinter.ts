@@ -2,29 +2,30 @@ import { Asset } from 'expo-asset';
 import type { Printer } from '@/device/printer';
 
 /**
- * In a browser expo-print ignores its HTML and prints the app, so this prints from a hidden frame.
- * Each page's HTML is also added to `printed`.
+ * In a browser expo-print ignores `html` and prints the app, so this prints from a hidden iframe.
+ * Each document is also appended to `printLog`.
  */
-export function framePrinter(printed: string[]): Printer {
-  let frame: HTMLIFrameElement | undefined;
+export function createFramePrinter(printLog: string[]): Printer {
+  let previousFrame: HTMLIFrameElement | undefined;
   return {
-    async embed(pictureFile) {
-      const { uri, type } = Asset.fromModule(pictureFile);
+    async readDataUri(assetModule) {
+      const { uri, type } = Asset.fromModule(assetModule);
       const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
       return `data:image/${type};base64,${btoa(String.fromCharCode(...bytes))}`;
     },
     async print(html) {
-      // The last frame stays until now, because some browsers return before their dialog closes.
-      frame?.remove();
-      const next = (frame = document.createElement('iframe'));
-      next.style.cssText = 'position: fixed; visibility: hidden';
-      next.srcdoc = html;
-      await new Promise((loaded) => {
-        next.onload = loaded;
-        document.body.append(next);
+      // Removed only now, because in some browsers `print()` returns before the dialog closes.
+      previousFrame?.remove();
+      const frame = document.createElement('iframe');
+      previousFrame = frame;
+      frame.style.cssText = 'position: fixed; visibility: hidden';
+      frame.srcdoc = html;
+      await new Promise((resolve) => {
+        frame.onload = resolve;
+        document.body.append(frame);
       });
-      next.contentWindow!.print();
-      printed.push(html);
+      frame.contentWindow!.print();
+      printLog.push(html);
     },
   };
 }

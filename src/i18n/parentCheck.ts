@@ -8,15 +8,15 @@ export const parentCheckStrings = catalogue(
     locked: (seconds: number) => `Too many tries. Wait ${seconds} s.`,
     erase: 'Erase',
     submit: 'Check',
-    askPin: 'Now enter the parent PIN.',
+    pinPrompt: 'Now enter the parent PIN.',
     wrongPin: 'That is not the PIN. Try again.',
     digitsEntered: (count: number, total: number) => `${count} of ${total} digits entered`,
-    forgot: 'Forgot PIN',
-    forgotTitle: 'Clear the PIN in 24 hours?',
-    forgotDetail:
+    forgotPin: 'Forgot PIN',
+    resetTitle: 'Clear the PIN in 24 hours?',
+    resetDetail:
       'No progress is lost, and children can keep practicing. Entering the right PIN before then cancels this.',
-    startWait: 'Start the wait',
-    waiting: (hours: number) =>
+    confirmReset: 'Start the wait',
+    resetPending: (hours: number) =>
       `“Forgot PIN” was chosen, so it will be cleared in ${hours} h. The right PIN cancels this.`,
     pinNotSaved: 'That could not be saved',
     pinNotSavedDetail: 'Nothing about the PIN has changed. Please try again.',
@@ -28,15 +28,15 @@ export const parentCheckStrings = catalogue(
     locked: (seconds) => `Demasiados intentos. Espera ${seconds} s.`,
     erase: 'Borrar',
     submit: 'Comprobar',
-    askPin: 'Ahora ingresa el PIN de padres.',
+    pinPrompt: 'Ahora ingresa el PIN de padres.',
     wrongPin: 'Ese no es el PIN. Intenta otra vez.',
     digitsEntered: (count, total) => `${count} de ${total} dígitos ingresados`,
-    forgot: 'Olvidé el PIN',
-    forgotTitle: '¿Borrar el PIN en 24 horas?',
-    forgotDetail:
+    forgotPin: 'Olvidé el PIN',
+    resetTitle: '¿Borrar el PIN en 24 horas?',
+    resetDetail:
       'No se pierde el progreso y los niños pueden seguir practicando. Si ingresas antes el PIN correcto, se cancela.',
-    startWait: 'Iniciar la espera',
-    waiting: (hours) =>
+    confirmReset: 'Iniciar la espera',
+    resetPending: (hours) =>
       `Se eligió “Olvidé el PIN”, así que se borrará en ${hours} h. El PIN correcto lo cancela.`,
     pinNotSaved: 'No se pudo guardar',
     pinNotSavedDetail: 'No hubo ningún cambio en el PIN. Vuelve a intentarlo.',

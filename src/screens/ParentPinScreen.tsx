@@ -5,11 +5,11 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { SecretDigits } from '@/components/parentCheck';
+import { PinInput } from '@/components/parentCheck';
 import { Copy, Page, Panel, PillButton } from '@/components/primitives';
 import { useDialog } from '@/hooks/useDialog';
 import { useOnce } from '@/hooks/useOnce';
-import { usePinSaving } from '@/hooks/usePinSaving';
+import { usePinFailureDialog } from '@/hooks/usePinFailureDialog';
 import { usePonderoo, usePonderooStore } from '@/hooks/usePonderoo';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/i18n/common';
@@ -17,29 +17,29 @@ import { parentAreaStrings } from '@/i18n/parentArea';
 import { parentPinStrings } from '@/i18n/parentPin';
 import { palette } from '@/theme';
 
-/** A new PIN on its way in: `first` waits to be repeated. */
-type Entry = { first?: string; mismatched?: boolean };
+/** The state of the new-PIN form. `digits` is the first entry, which the second must match. */
+type PinDraft = { digits?: string; hasMismatch?: boolean };
 
 export function ParentPinScreen() {
   const { pin: title } = useStrings(parentAreaStrings);
   const { cancel } = useStrings(commonStrings);
   const strings = useStrings(parentPinStrings);
-  const { choosePin, dropPin, changeScene } = usePonderooStore().getState();
-  const isOn = usePonderoo(({ pin }) => pin !== null);
+  const { savePin, removePin, changeScene } = usePonderooStore().getState();
+  const hasPin = usePonderoo(({ pin }) => pin !== null);
   const dialog = useDialog();
-  const saving = usePinSaving();
-  const [entry, setEntry] = useState<Entry | null>(null);
+  const reportIfUnsaved = usePinFailureDialog();
+  const [draft, setDraft] = useState<PinDraft | null>(null);
 
-  function showKeypad(shown: boolean) {
+  function setKeypadVisible(isVisible: boolean) {
     changeScene();
-    setEntry(shown ? {} : null);
+    setDraft(isVisible ? {} : null);
   }
 
-  const enter = useOnce(async (digits: string) => {
-    if (!entry?.first) return setEntry({ first: digits });
-    if (digits !== entry.first) return setEntry({ mismatched: true });
-    await saving(choosePin(digits));
-    showKeypad(false);
+  const submitDigits = useOnce(async (digits: string) => {
+    if (!draft?.digits) return setDraft({ digits });
+    if (digits !== draft.digits) return setDraft({ hasMismatch: true });
+    reportIfUnsaved(await savePin(digits));
+    setKeypadVisible(false);
   });
 
   const confirmRemove = () =>
@@ -52,41 +52,41 @@ export function ParentPinScreen() {
           label: strings.confirmRemove,
           icon: LockOpen,
           destructive: true,
-          onPress: () => void saving(dropPin()),
+          onPress: () => void removePin().then(reportIfUnsaved),
         },
       ],
     });
 
-  return entry ? (
+  return draft ? (
     <Page title={title} centered>
-      <SecretDigits
-        ask={entry.first ? strings.repeat : strings.choose}
-        refusal={entry.mismatched ? strings.mismatch : null}
-        onEnter={enter}
+      <PinInput
+        prompt={draft.digits ? strings.confirmPrompt : strings.enterPrompt}
+        error={draft.hasMismatch ? strings.mismatch : null}
+        onSubmit={submitDigits}
       />
       <PillButton
         label={cancel}
         icon={X}
         look="soft"
-        onPress={() => showKeypad(false)}
+        onPress={() => setKeypadVisible(false)}
         style={styles.cancel}
       />
     </Page>
   ) : (
     <Page title={title}>
-      <Panel title={isOn ? strings.isOn : strings.isOff} icon={isOn ? Lock : LockOpen}>
-        <Copy color={palette.quiet}>{strings.why}</Copy>
+      <Panel title={hasPin ? strings.enabled : strings.disabled} icon={hasPin ? Lock : LockOpen}>
+        <Copy color={palette.quiet}>{strings.description}</Copy>
         <PillButton
-          label={isOn ? strings.change : strings.set}
+          label={hasPin ? strings.change : strings.set}
           icon={KeyRound}
-          onPress={() => showKeypad(true)}
+          onPress={() => setKeypadVisible(true)}
         />
-        {isOn && (
+        {hasPin && (
           <PillButton label={strings.remove} icon={LockOpen} look="soft" onPress={confirmRemove} />
         )}
       </Panel>
-      <Panel title={strings.ifForgotten} icon={Hourglass}>
-        <Copy color={palette.quiet}>{strings.forgottenHelp}</Copy>
+      <Panel title={strings.resetTitle} icon={Hourglass}>
+        <Copy color={palette.quiet}>{strings.resetDetail}</Copy>
       </Panel>
     </Page>
   );

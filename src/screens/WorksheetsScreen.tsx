@@ -9,7 +9,7 @@ import { useState, type ComponentProps } from 'react';
 import { Choices, Copy, Loading, Page, Panel, PillButton, share } from '@/components/primitives';
 import { usePonderoo } from '@/hooks/usePonderoo';
 import { useReportedLearner } from '@/hooks/useReportedLearner';
-import { useSheetPrinting } from '@/hooks/useSheetPrinting';
+import { useWorksheetPrinter } from '@/hooks/useWorksheetPrinter';
 import { useLanguage, useStrings } from '@/hooks/useStrings';
 import { commonStrings, LANGUAGE_CHOICES } from '@/i18n/common';
 import { parentAreaStrings } from '@/i18n/parentArea';
@@ -18,7 +18,11 @@ import { dailyPool } from '@/services/bank/shelves';
 import { AREAS, GRADES } from '@/services/bank/vocabulary';
 import { distinct } from '@/services/collections';
 import { skillWording } from '@/services/wording';
-import { SHEET_LENGTHS, sheetPool, type SheetOrder } from '@/services/worksheets/choose';
+import {
+  getWorksheetPool,
+  QUESTION_COUNTS,
+  type WorksheetOptions,
+} from '@/services/worksheets/compose';
 import { palette } from '@/theme';
 
 type ChoicePanelProps<Value> = ComponentProps<typeof Choices<Value>> & { icon: LucideIcon };
@@ -37,30 +41,36 @@ export function WorksheetsScreen() {
   const strings = useStrings(worksheetStrings);
   const language = useLanguage();
   const bank = usePonderoo((state) => state.bank);
-  const { preparing, print } = useSheetPrinting();
+  const { isPrinting, startPrint } = useWorksheetPrinter();
   const { learner } = useReportedLearner();
-  const [order, setOrder] = useState<SheetOrder>({
+  const [options, setOptions] = useState<WorksheetOptions>({
     grade: learner?.grade ?? 'K',
     area: 'verbal',
     skill: null,
     language: learner?.language ?? language,
-    length: SHEET_LENGTHS[0]!,
+    questionCount: QUESTION_COUNTS[0],
   });
-  if (!bank) return <Loading />;
+  if (!bank) {
+    return (
+      <Page title={title}>
+        <Loading />
+      </Page>
+    );
+  }
 
-  const change = (part: Partial<SheetOrder>) => setOrder({ ...order, ...part });
-  const skills = distinct(dailyPool(bank, order.grade, order.area).map(({ skill }) => skill));
-  const count = Math.min(order.length, sheetPool(bank, order).length);
+  const updateOptions = (patch: Partial<WorksheetOptions>) => setOptions({ ...options, ...patch });
+  const skills = distinct(dailyPool(bank, options.grade, options.area).map(({ skill }) => skill));
+  const printCount = Math.min(options.questionCount, getWorksheetPool(bank, options).length);
 
   return (
     <Page
       title={title}
       footer={
         <PillButton
-          label={preparing ? strings.preparing : strings.print(count)}
+          label={isPrinting ? strings.preparing : strings.print(printCount)}
           icon={Printer}
-          disabled={preparing}
-          onPress={() => print(bank, order)}
+          disabled={isPrinting}
+          onPress={() => startPrint(bank, options)}
           style={share}
         />
       }
@@ -70,44 +80,44 @@ export function WorksheetsScreen() {
         label={strings.grade}
         icon={GraduationCap}
         choices={GRADES.map((value) => ({ value, label: value, spokenLabel: common.grade(value) }))}
-        value={order.grade}
-        onChange={(grade) => change({ grade, skill: null })}
+        value={options.grade}
+        onChange={(grade) => updateOptions({ grade, skill: null })}
       />
       <ChoicePanel
         label={strings.area}
         icon={Shapes}
         choices={AREAS.map((value) => ({ value, label: common.areas[value] }))}
-        value={order.area}
-        onChange={(area) => change({ area, skill: null })}
+        value={options.area}
+        onChange={(area) => updateOptions({ area, skill: null })}
       />
       <ChoicePanel
         label={strings.skill}
         icon={Puzzle}
         choices={[null, ...skills].map((value) => ({
           value,
-          label: value ? skillWording(order.area, value).name[language] : strings.everySkill,
+          label: value ? skillWording(options.area, value).name[language] : strings.allSkills,
         }))}
-        value={order.skill}
-        onChange={(skill) => change({ skill })}
+        value={options.skill}
+        onChange={(skill) => updateOptions({ skill })}
       />
       <ChoicePanel
-        label={strings.length}
+        label={strings.questionCount}
         icon={ListOrdered}
-        choices={SHEET_LENGTHS.map((value) => ({ value, label: String(value) }))}
-        value={order.length}
-        onChange={(length) => change({ length })}
+        choices={QUESTION_COUNTS.map((value) => ({ value, label: String(value) }))}
+        value={options.questionCount}
+        onChange={(questionCount) => updateOptions({ questionCount })}
       />
-      {count < order.length && (
+      {printCount < options.questionCount && (
         <Copy variant="small" role="alert">
-          {strings.fewer(count)}
+          {strings.smallPool(printCount)}
         </Copy>
       )}
       <ChoicePanel
         label={strings.language}
         icon={Languages}
         choices={LANGUAGE_CHOICES}
-        value={order.language}
-        onChange={(chosen) => change({ language: chosen })}
+        value={options.language}
+        onChange={(value) => updateOptions({ language: value })}
       />
     </Page>
   );

@@ -34,7 +34,7 @@ export function testDevice(changes = {}) {
     speech: engine,
     keychain: memoryKeychain(),
     printer: {
-      embed: jest.fn(async () => 'data:image/webp;base64,'),
+      readDataUri: jest.fn(async () => 'data:image/webp;base64,'),
       print: jest.fn(async () => {}),
     },
     clock: testClock(),

@@ -10,60 +10,65 @@ import { palette, radius, space, tones } from '@/theme';
 import { Copy, Row } from '../primitives';
 
 interface KeypadProps {
-  typed: string;
-  shortest: number;
-  longest: number;
+  value: string;
+  minLength: number;
+  maxLength: number;
   disabled: boolean;
-  onType: (typed: string) => void;
+  onChange: (value: string) => void;
   onSubmit: () => void;
 }
 
-export function Keypad({ typed, shortest, longest, disabled, onType, onSubmit }: KeypadProps) {
+export function Keypad({ value, minLength, maxLength, disabled, onChange, onSubmit }: KeypadProps) {
   const { erase, submit } = useStrings(parentCheckStrings);
-  const key = (label: string, face: ReactElement, onPress: () => void, off = disabled) => (
+  const renderKey = (
+    label: string,
+    content: ReactElement,
+    onPress: () => void,
+    isDisabled = disabled
+  ) => (
     <TouchableRipple
       key={label}
       borderless
       role="button"
       aria-label={label}
-      disabled={off}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.key, label === submit && styles.submit, off && styles.off]}
+      style={[styles.key, label === submit && styles.submit, isDisabled && styles.disabled]}
     >
-      {face}
+      {content}
     </TouchableRipple>
   );
-  const digit = (value: string) =>
-    key(
-      value,
+  const renderDigit = (digit: string) =>
+    renderKey(
+      digit,
       <Copy variant="title" selectable={false}>
-        {value}
+        {digit}
       </Copy>,
-      () => onType((typed + value).slice(0, longest))
+      () => onChange((value + digit).slice(0, maxLength))
     );
 
   const keys = [
-    ...[...'123456789'].map(digit),
-    key(erase, <Delete color={palette.text} size={26} />, () => onType(typed.slice(0, -1))),
-    digit('0'),
-    key(
+    ...[...'123456789'].map(renderDigit),
+    renderKey(erase, <Delete color={palette.text} size={26} />, () => onChange(value.slice(0, -1))),
+    renderDigit('0'),
+    renderKey(
       submit,
       <Check color={palette.card} size={28} strokeWidth={3} />,
       onSubmit,
-      disabled || typed.length < shortest
+      disabled || value.length < minLength
     ),
   ];
   return (
-    <View style={styles.pad}>
-      {inChunks(keys, 3).map((row, at) => (
-        <Row key={at}>{row}</Row>
+    <View style={styles.keypad}>
+      {inChunks(keys, 3).map((row, index) => (
+        <Row key={index}>{row}</Row>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pad: { width: '100%', maxWidth: 380, alignSelf: 'center', gap: space.sm },
+  keypad: { width: '100%', maxWidth: 380, alignSelf: 'center', gap: space.sm },
   key: {
     flex: 1,
     minHeight: 64,
@@ -73,5 +78,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
   },
   submit: { backgroundColor: tones.accent.strong },
-  off: { opacity: 0.45 },
+  disabled: { opacity: 0.45 },
 });

@@ -1,34 +1,37 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { usePonderooStore } from '@/hooks/usePonderoo';
+import { usePonderoo, usePonderooStore } from '@/hooks/usePonderoo';
+import { MultiplicationStep } from './MultiplicationStep';
 import { PinStep } from './PinStep';
-import { ProductStep } from './ProductStep';
 
 /**
  * The Parent Check itself: a multiplication, then the PIN if there is one. It needs no navigator
  * and no database, so the error screen can show it too.
  */
 export function ParentChallenge({ onPass }: { onPass: () => void }) {
-  const { admitParent, lookUpPin } = usePonderooStore().getState();
-  const [stage, setStage] = useState<'product' | 'solved' | 'pin'>('product');
+  const { admitParent, loadPin } = usePonderooStore().getState();
+  const pin = usePonderoo((state) => state.pin);
+  const [step, setStep] = useState<'multiplication' | 'loadingPin' | 'pin'>('multiplication');
 
-  function pass() {
+  function grantAccess() {
     admitParent();
     onPass();
   }
-  const goOn = useEffectEvent((pinIsSet: boolean) => (pinIsSet ? setStage('pin') : pass()));
+  const onPinLoaded = useEffectEvent((hasPin: boolean) =>
+    hasPin ? setStep('pin') : grantAccess()
+  );
 
   useEffect(() => {
-    if (stage !== 'solved') return;
-    let showing = true;
-    void lookUpPin().then((pin) => showing && goOn(pin !== null));
+    if (step !== 'loadingPin') return;
+    let isMounted = true;
+    void loadPin().then((loadedPin) => isMounted && onPinLoaded(loadedPin !== null));
     return () => {
-      showing = false;
+      isMounted = false;
     };
-  }, [stage, lookUpPin]);
+  }, [step, loadPin]);
 
-  return stage === 'pin' ? (
-    <PinStep onPass={pass} onWaitOver={() => setStage('product')} />
+  return step === 'pin' && pin ? (
+    <PinStep pin={pin} onPass={grantAccess} onReset={() => setStep('multiplication')} />
   ) : (
-    <ProductStep onSolve={() => setStage('solved')} />
+    <MultiplicationStep onSolve={() => setStep('loadingPin')} />
   );
 }

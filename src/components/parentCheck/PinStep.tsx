@@ -1,73 +1,79 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClockReading } from '@/hooks/useClock';
 import { useDialog } from '@/hooks/useDialog';
-import { useGateTries } from '@/hooks/useGateTries';
-import { usePinSaving } from '@/hooks/usePinSaving';
-import { usePonderoo, usePonderooStore } from '@/hooks/usePonderoo';
+import { useLockout } from '@/hooks/useLockout';
+import { usePinFailureDialog } from '@/hooks/usePinFailureDialog';
+import { usePonderooStore } from '@/hooks/usePonderoo';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/i18n/common';
 import { parentCheckStrings } from '@/i18n/parentCheck';
-import { hoursUntilCleared } from '@/services/parentCheck/pin';
+import { getHoursUntilReset, type ParentPin } from '@/services/parentCheck/pin';
 import { Copy, PillButton } from '../primitives';
-import { SecretDigits } from './SecretDigits';
+import { PinInput } from './PinInput';
 
 interface PinStepProps {
+  pin: ParentPin;
   onPass: () => void;
-  /** The day's wait ran out while this step was showing. */
-  onWaitOver: () => void;
+  /** Called if the reset delay elapses while this step is mounted. */
+  onReset: () => void;
 }
 
-export function PinStep({ onPass, onWaitOver }: PinStepProps) {
+export function PinStep({ pin, onPass, onReset }: PinStepProps) {
   const strings = useStrings(parentCheckStrings);
   const { cancel } = useStrings(commonStrings);
-  const { offerPin, forgetPin } = usePonderooStore().getState();
-  const pin = usePonderoo((state) => state.pin);
-  const { locked, refusal, fail } = useGateTries(strings.wrongPin);
-  const hoursLeft = useClockReading(1000, (clock) => pin && hoursUntilCleared(pin, clock.now()));
+  const { savePin, requestPinReset } = usePonderooStore().getState();
+  const { isLocked, error, recordFailure } = useLockout(strings.wrongPin);
+  const hoursUntilReset = useClockReading(1000, (clock) => getHoursUntilReset(pin, clock.now()));
   const dialog = useDialog();
-  const saving = usePinSaving();
+  const reportIfUnsaved = usePinFailureDialog();
 
   useEffect(() => {
-    if (hoursLeft === 0) onWaitOver();
-  }, [hoursLeft, onWaitOver]);
+    if (hoursUntilReset === 0) onReset();
+  }, [hoursUntilReset, onReset]);
 
-  const offerWait = () =>
+  function verifyPin(digits: string) {
+    if (digits !== pin.digits) return recordFailure();
+    // Saving the same digits cancels the pending reset.
+    if (hoursUntilReset !== null) void savePin(digits).then(reportIfUnsaved);
+    onPass();
+  }
+
+  const confirmReset = () =>
     dialog.show({
-      title: strings.forgotTitle,
-      message: strings.forgotDetail,
+      title: strings.resetTitle,
+      message: strings.resetDetail,
       actions: [
         { label: cancel, icon: X },
-        { label: strings.startWait, icon: Hourglass, onPress: () => void saving(forgetPin()) },
+        {
+          label: strings.confirmReset,
+          icon: Timer,
+          onPress: () => void requestPinReset(pin).then(reportIfUnsaved),
+        },
       ],
     });
 
   return (
     <>
-      <SecretDigits
-        ask={strings.askPin}
-        refusal={refusal}
-        disabled={locked}
-        onEnter={(digits) => (offerPin(digits) ? onPass() : fail())}
-      />
-      {hoursLeft === null ? (
+      <PinInput prompt={strings.pinPrompt} error={error} disabled={isLocked} onSubmit={verifyPin} />
+      {hoursUntilReset === null ? (
         <PillButton
-          label={strings.forgot}
+          label={strings.forgotPin}
           icon={CircleQuestionMark}
           look="soft"
-          onPress={offerWait}
-          style={styles.forgot}
+          onPress={confirmReset}
+          style={styles.resetButton}
         />
       ) : (
         <Copy variant="small" role="alert" centered>
-          {strings.waiting(hoursLeft)}
+          {strings.resetPending(hoursUntilReset)}
         </Copy>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ forgot: { alignSelf: 'center', maxWidth: '100%' } });
+const styles = StyleSheet.create({ resetButton: { alignSelf: 'center', maxWidth: '100%' } });

@@ -1,2 +1,2 @@
 export { ParentChallenge } from './ParentChallenge';
-export { SecretDigits } from './SecretDigits';
+export { PinInput } from './PinInput';

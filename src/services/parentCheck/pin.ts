@@ -1,25 +1,28 @@
-export const PIN_DIGITS = 4;
+export const PIN_LENGTH = 4;
 
 const HOUR_MS = 3_600_000;
-const WAIT_HOURS = 24;
+const RESET_DELAY_HOURS = 24;
 
-/** All of it is in the keychain, so that the PIN and Forgot PIN work without the database. */
+/** Stored whole in the keychain, so that the PIN and its reset work without the database. */
 export interface ParentPin {
   digits: string;
-  /** When Forgot PIN was chosen, in milliseconds by the device's date. */
-  forgottenAt: number | null;
+  /** When "Forgot PIN" was confirmed, in epoch milliseconds. Null if no reset is pending. */
+  resetRequestedAt: number | null;
 }
 
-/** Hours, rounded up, until a forgotten PIN is cleared. Null if nobody has asked for that. */
-export function hoursUntilCleared({ forgottenAt }: ParentPin, now: Date): number | null {
-  if (forgottenAt === null) return null;
-  const waited = Math.max(0, now.getTime() - forgottenAt) / HOUR_MS;
-  return Math.max(0, Math.ceil(WAIT_HOURS - waited));
+/** Hours, rounded up, until the pending reset clears `pin`. Null if no reset is pending. */
+export function getHoursUntilReset({ resetRequestedAt }: ParentPin, now: Date): number | null {
+  if (resetRequestedAt === null) return null;
+  const elapsedHours = Math.max(0, now.getTime() - resetRequestedAt) / HOUR_MS;
+  return Math.max(0, Math.ceil(RESET_DELAY_HOURS - elapsedHours));
 }
 
-/** The PIN as time has left it. If the date was put back, the wait starts over instead of growing. */
-export function pinAt(pin: ParentPin, now: Date): ParentPin | null {
-  if (hoursUntilCleared(pin, now) === 0) return null;
-  const askedInFuture = pin.forgottenAt !== null && pin.forgottenAt > now.getTime();
-  return askedInFuture ? { ...pin, forgottenAt: now.getTime() } : pin;
+/**
+ * Returns null once the reset delay has elapsed. If the system clock was set back to before the
+ * request, the delay restarts at `now`, so that no more than 24 hours ever remain.
+ */
+export function applyPendingReset(pin: ParentPin, now: Date): ParentPin | null {
+  if (getHoursUntilReset(pin, now) === 0) return null;
+  const isRequestInFuture = pin.resetRequestedAt !== null && pin.resetRequestedAt > now.getTime();
+  return isRequestInFuture ? { ...pin, resetRequestedAt: now.getTime() } : pin;
 }

@@ -1,7 +1,10 @@
 import type { Sql } from '@/device/database';
 import { readNumber } from './rows';
 
-/** False until this install sets a PIN. Until then, any in the keychain is an earlier install's. */
+/**
+ * Whether this installation has ever set a PIN. The iOS keychain survives an uninstall and the
+ * database does not, so a keychain entry without this row is stale.
+ */
 export const hasClaimedKeychain = async (sql: Sql) =>
   (await readNumber(sql, 'SELECT count(*) FROM keychainClaim', [])) > 0;
 

@@ -7,75 +7,95 @@ import { stemDrawing, tileDrawing, type Drawing } from '../figures/drawing';
 import { svgMarkup } from '../figures/markup';
 import { TILE, type StemLayout } from '../figures/types';
 import { skillWording } from '../wording';
-import type { Worksheet } from './choose';
-import { SHEET_STYLES } from './styles';
+import type { Worksheet } from './compose';
+import { WORKSHEET_CSS } from './styles';
 
-type PictureHref = (name: string) => string;
+interface RenderContext {
+  language: Language;
+  /** Data URIs by picture name. */
+  pictureUris: Map<string, string>;
+}
 
-const LETTERS = 'ABCDE';
+const OPTION_LETTERS = 'ABCDE';
 const STROKE_MARGIN = 3;
 
-/** Pixels for each unit of a figure. Three tall questions fit on a page. */
-const SCALES = { pictures: 1.15, lowStem: 0.86, tallStem: 0.72, key: 0.6 };
+/** CSS pixels per figure unit. Three questions with tall stems fit on a page. */
+const SCALES = { noStem: 1.15, shortStem: 0.86, tallStem: 0.72, answerKey: 0.6 };
 
-const asText = (text: string) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+const escapeHtml = (text: string) =>
+  text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 
-function figureHtml(kind: 'stem' | 'tile', drawing: Drawing, scale: number, href: PictureHref) {
+function renderFigure(
+  className: 'stem' | 'tile',
+  drawing: Drawing,
+  scale: number,
+  { pictureUris }: RenderContext
+) {
   const width = ((drawing.width + 2 * STROKE_MARGIN) * scale).toFixed(2);
-  const svg = svgMarkup(drawing, { pictureHref: href, margin: STROKE_MARGIN });
-  return `<div class="${kind}" style="width: ${width}px">${svg}</div>`;
+  const svg = svgMarkup(drawing, {
+    pictureHref: (name) => pictureUris.get(name)!,
+    margin: STROKE_MARGIN,
+  });
+  return `<div class="${className}" style="width: ${width}px">${svg}</div>`;
 }
 
 /** A stem and its options share one scale, because size can be the rule. */
-function arrangementOf(stem: StemLayout | null) {
-  if (!stem) return { scale: SCALES.pictures, beside: false };
-  if (stem.height < 2 * TILE) return { scale: SCALES.lowStem, beside: false };
-  return { scale: SCALES.tallStem, beside: stem.width <= 5.2 * TILE };
+function chooseLayout(stem: StemLayout | null) {
+  if (!stem) return { scale: SCALES.noStem, direction: 'column' };
+  if (stem.height < 2 * TILE) return { scale: SCALES.shortStem, direction: 'column' };
+  return { scale: SCALES.tallStem, direction: stem.width <= 5.2 * TILE ? 'row' : 'column' };
 }
 
-function questionHtml(question: Question, number: number, language: Language, href: PictureHref) {
+function renderQuestion(question: Question, index: number, context: RenderContext) {
   const stem = question.stemImage ? layOutStem(question.stemImage) : null;
-  const { scale, beside } = arrangementOf(stem);
-  // Pictures are named, since some are hard to tell without their color.
-  const options = question.options.map(
-    ({ image }, at) => `<figure>${figureHtml('tile', tileDrawing(image), scale, href)}
-      <figcaption><b>${LETTERS[at]}</b> ${asText(captionTile(image, language) ?? '')}</figcaption>
-    </figure>`
-  );
+  const { scale, direction } = chooseLayout(stem);
+  const options = question.options.map(({ image }, optionIndex) => {
+    // Pictures are captioned, because some are hard to identify in grayscale.
+    const caption = escapeHtml(captionTile(image, context.language) ?? '');
+    return `<figure>${renderFigure('tile', tileDrawing(image), scale, context)}
+      <figcaption><b>${OPTION_LETTERS[optionIndex]}</b> ${caption}</figcaption>
+    </figure>`;
+  });
   return `<section data-question="${question.id}">
-    <h2>${number}. ${asText(promptOf(question, language))}</h2>
-    <div class="board${beside ? ' beside' : ''}">
-      ${stem ? figureHtml('stem', stemDrawing(stem, question.area), scale, href) : ''}
+    <h2>${index + 1}. ${escapeHtml(promptOf(question, context.language))}</h2>
+    <div class="board ${direction}">
+      ${stem ? renderFigure('stem', stemDrawing(stem, question.area), scale, context) : ''}
       <div class="options">${options.join('')}</div>
     </div>
   </section>`;
 }
 
-function answerHtml(question: Question, number: number, language: Language, href: PictureHref) {
-  const key = keyOf(question);
+function renderAnswer(question: Question, index: number, context: RenderContext) {
+  const correctOption = keyOf(question);
   return `<section><div class="answer">
-    <b>${number}. ${LETTERS[question.options.indexOf(key)]}</b>
-    ${figureHtml('tile', tileDrawing(key.image), SCALES.key, href)}
-    <p>${asText(explanationOf(question, language))}</p>
+    <b>${index + 1}. ${OPTION_LETTERS[question.options.indexOf(correctOption)]}</b>
+    ${renderFigure('tile', tileDrawing(correctOption.image), SCALES.answerKey, context)}
+    <p>${escapeHtml(explanationOf(question, context.language))}</p>
   </div></section>`;
 }
 
-/** A whole document that loads nothing: the questions, then their key from a new page. */
-export function worksheetHtml(sheet: Worksheet, href: PictureHref): string {
-  const { grade, area, skill, language, code, questions } = sheet;
+/** Renders a self-contained document: the questions, then the answer key from a new page. */
+export function renderWorksheet(worksheet: Worksheet, pictureUris: Map<string, string>): string {
+  const { grade, area, skill, language, code, questions } = worksheet;
+  const context = { language, pictureUris };
   const common = commonStrings[language];
   const strings = worksheetStrings[language];
   const topic = skill ? skillWording(area, skill).name[language] : common.areas[area];
-  const subject = asText(`${common.grade(grade)} · ${topic}`);
-  const name = `Ponderoo · ${strings.sheet(code)}`;
-  const part = (title: string, line: string, entryHtml: typeof questionHtml) =>
-    `<header><div><h1>${title}</h1><span>${name}</span></div><p>${line}</p></header>` +
-    questions.map((question, at) => entryHtml(question, at + 1, language, href)).join('');
+  const subject = escapeHtml(`${common.grade(grade)} · ${topic}`);
+  const title = `Ponderoo · ${strings.sheetCode(code)}`;
+  const renderHeader = (heading: string, subheading: string) =>
+    `<header><div><h1>${heading}</h1><span>${title}</span></div><p>${subheading}</p></header>`;
 
   return `<!DOCTYPE html><html lang="${language}">
-    <head><meta charset="utf-8"><title>${name}</title><style>${SHEET_STYLES}</style></head>
+    <head><meta charset="utf-8"><title>${title}</title><style>${WORKSHEET_CSS}</style></head>
     <body>
-      <main>${part(subject, strings.instruction, questionHtml)}</main>
-      <aside class="key">${part(strings.key, subject, answerHtml)}</aside>
+      <main>
+        ${renderHeader(subject, strings.instruction)}
+        ${questions.map((question, index) => renderQuestion(question, index, context)).join('')}
+      </main>
+      <aside class="key">
+        ${renderHeader(strings.answerKey, subject)}
+        ${questions.map((question, index) => renderAnswer(question, index, context)).join('')}
+      </aside>
     </body></html>`;
 }

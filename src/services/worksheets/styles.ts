@@ -2,10 +2,10 @@ import { PAGE_MARGIN_POINTS } from '@/device/printer';
 import { palette } from '@/theme/palette';
 
 /**
- * 670 px fits inside the margins of both A4 and Letter. Nothing rests on a background, which
- * printers leave out, and the screen's pale frames are darkened to show in black and white.
+ * 670 px fits inside the margins of both A4 and Letter. Nothing depends on a background, which
+ * printers omit, and the screen's pale frames are darkened to show in black and white.
  */
-export const SHEET_STYLES = `
+export const WORKSHEET_CSS = `
 @page { margin: ${PAGE_MARGIN_POINTS}pt }
 * { margin: 0; box-sizing: border-box }
 body { width: 670px; margin: auto; font: 15px/1.3 system-ui, sans-serif; color: ${palette.text};
@@ -18,10 +18,11 @@ h2 { font-size: 15px; font-weight: 600; margin-bottom: 4px }
 section { break-inside: avoid; padding: 9px 0; border-bottom: 1px solid ${palette.outline} }
 svg { display: block; width: 100%; height: auto }
 path[stroke="${palette.hairline}"] { stroke: ${palette.outline} }
-.board { display: flex; flex-direction: column; align-items: center; gap: 10px }
+.column { flex-direction: column }
+.board { display: flex; align-items: center; gap: 10px }
 .options { display: flex; justify-content: center; gap: 6px 8px }
-.beside { flex-direction: row; justify-content: space-between }
-.beside .options { flex-wrap: wrap; width: 256px }
+.row { justify-content: space-between }
+.row .options { flex-wrap: wrap; width: 256px }
 figure { width: min-content; text-align: center; font-size: 13px }
 .tile { box-sizing: content-box; flex: none; border: 1.5px solid; border-radius: 10px }
 .key { break-before: page }

@@ -1,29 +1,23 @@
-import { pinAt, type ParentPin } from '@/services/parentCheck/pin';
+import { applyPendingReset, type ParentPin } from '@/services/parentCheck/pin';
 import { claimKeychain, hasClaimedKeychain } from '@/services/storage/keychainClaim';
-import { within } from '@/services/waiting';
 import type { Slice } from '../slice';
 import type { StorageSlice } from './storageSlice';
 
-const KEYCHAIN_PATIENCE_MS = 5000;
-
-/** Each change shows only once it is stored, and says whether it was. */
+/** Each mutation updates `pin` only after it is stored, and resolves to whether it was stored. */
 export interface ParentPinSlice {
-  /** As the last Parent Check found it, with any change made since. */
+  /** The result of the last `loadPin`, with any later mutation applied. */
   pin: ParentPin | null;
-  /** Null also when the keychain cannot be read, since no PIN could then let a parent in. */
-  lookUpPin(): Promise<ParentPin | null>;
-  choosePin(digits: string): Promise<boolean>;
-  dropPin(): Promise<boolean>;
-  /** Starts the day's wait after which the PIN is cleared. */
-  forgetPin(): Promise<boolean>;
-  /** Whether these are the PIN's digits. If they are, the day's wait is called off. */
-  offerPin(digits: string): boolean;
+  /** Also resolves to null if the keychain is unreadable, which must not lock a parent out. */
+  loadPin(): Promise<ParentPin | null>;
+  /** Sets the PIN, and cancels any pending reset. */
+  savePin(digits: string): Promise<boolean>;
+  removePin(): Promise<boolean>;
+  /** Starts the 24-hour delay after which `pin` is cleared. */
+  requestPinReset(pin: ParentPin): Promise<boolean>;
 }
 
 export const parentPinSlice: Slice<ParentPinSlice, StorageSlice> = (set, get) => {
-  const now = () => get().device.clock.now();
-
-  function putInKeychain(pin: ParentPin | null) {
+  function writeKeychain(pin: ParentPin | null) {
     const { keychain } = get().device;
     return (pin ? keychain.write(JSON.stringify(pin)) : keychain.erase()).then(
       () => true,
@@ -31,8 +25,9 @@ export const parentPinSlice: Slice<ParentPinSlice, StorageSlice> = (set, get) =>
     );
   }
 
-  async function keep(pin: ParentPin | null) {
-    if (!(await putInKeychain(pin))) return false;
+  async function storePin(pin: ParentPin | null) {
+    if (!(await writeKeychain(pin))) return false;
+    // Claiming before the write could activate a stale entry if the write then failed.
     if (!get().pin && !(await get().write(claimKeychain))) return false;
     set({ pin });
     return true;
@@ -40,37 +35,29 @@ export const parentPinSlice: Slice<ParentPinSlice, StorageSlice> = (set, get) =>
 
   async function readPin() {
     const { device, storageFault, read } = get();
-    const leftOver = !storageFault && (await read(hasClaimedKeychain)) === false;
-    if (leftOver) {
-      void putInKeychain(null);
+    const isEntryStale = !storageFault && (await read(hasClaimedKeychain)) === false;
+    if (isEntryStale) {
+      await writeKeychain(null);
       return null;
     }
-    const secret = await within(KEYCHAIN_PATIENCE_MS, device.keychain.read());
-    if (!secret) return null;
-    const stored = JSON.parse(secret) as ParentPin;
-    const pin = pinAt(stored, now());
-    if (pin !== stored) void putInKeychain(pin);
+    const json = await device.keychain.read();
+    if (!json) return null;
+    const storedPin = JSON.parse(json) as ParentPin;
+    const pin = applyPendingReset(storedPin, device.clock.now());
+    if (pin !== storedPin) await writeKeychain(pin);
     return pin;
   }
 
   return {
     pin: null,
-    async lookUpPin() {
+    async loadPin() {
       const pin = await readPin().catch(() => null);
       set({ pin });
       return pin;
     },
-    choosePin: (digits) => keep({ digits, forgottenAt: null }),
-    dropPin: () => keep(null),
-    async forgetPin() {
-      const { pin } = get();
-      return !pin || keep({ ...pin, forgottenAt: now().getTime() });
-    },
-    offerPin(digits) {
-      const { pin, choosePin } = get();
-      if (digits !== pin?.digits) return false;
-      if (pin.forgottenAt !== null) void choosePin(digits);
-      return true;
-    },
+    savePin: (digits) => storePin({ digits, resetRequestedAt: null }),
+    removePin: () => storePin(null),
+    requestPinReset: (pin) =>
+      storePin({ ...pin, resetRequestedAt: get().device.clock.now().getTime() }),
   };
 };

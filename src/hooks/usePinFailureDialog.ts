@@ -4,13 +4,13 @@ import { parentCheckStrings } from '@/i18n/parentCheck';
 import { useDialog } from './useDialog';
 import { useStrings } from './useStrings';
 
-/** Waits for a change to the PIN, and tells the parent if it was not stored. */
-export function usePinSaving() {
+/** Returns a callback for the result of a PIN mutation, which shows a dialog unless `isSaved`. */
+export function usePinFailureDialog() {
   const { pinNotSaved, pinNotSavedDetail } = useStrings(parentCheckStrings);
   const { ok } = useStrings(commonStrings);
   const dialog = useDialog();
-  return async (storing: Promise<boolean>) => {
-    if (await storing) return;
+  return (isSaved: boolean) => {
+    if (isSaved) return;
     dialog.show({
       title: pinNotSaved,
       message: pinNotSavedDetail,

@@ -3,24 +3,24 @@ import { useState } from 'react';
 import { commonStrings } from '@/i18n/common';
 import { worksheetStrings } from '@/i18n/worksheets';
 import type { Bank } from '@/services/bank/shelves';
-import { composeWorksheet, type SheetOrder } from '@/services/worksheets/choose';
+import { composeWorksheet, type WorksheetOptions } from '@/services/worksheets/compose';
 import { printWorksheet } from '@/services/worksheets/print';
 import { useDialog } from './useDialog';
 import { useOnce } from './useOnce';
 import { usePonderoo } from './usePonderoo';
 import { useStrings } from './useStrings';
 
-export function useSheetPrinting() {
+export function useWorksheetPrinter() {
   const { failedTitle, failedDetail } = useStrings(worksheetStrings);
   const { ok } = useStrings(commonStrings);
   const { printer, clock } = usePonderoo(({ device }) => device);
   const dialog = useDialog();
-  const [preparing, setPreparing] = useState(false);
+  const [isPrinting, setIsPrinting] = useState(false);
 
-  const print = useOnce(async (bank: Bank, order: SheetOrder) => {
-    setPreparing(true);
+  const startPrint = useOnce(async (bank: Bank, options: WorksheetOptions) => {
+    setIsPrinting(true);
     try {
-      await printWorksheet(printer, composeWorksheet(bank, order, clock.now().toISOString()));
+      await printWorksheet(printer, composeWorksheet(bank, options, clock.now().toISOString()));
     } catch {
       dialog.show({
         title: failedTitle,
@@ -28,8 +28,8 @@ export function useSheetPrinting() {
         actions: [{ label: ok, icon: Check }],
       });
     }
-    setPreparing(false);
+    setIsPrinting(false);
   });
 
-  return { preparing, print };
+  return { isPrinting, startPrint };
 }
