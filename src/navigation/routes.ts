@@ -28,7 +28,7 @@ export type ParentRoutes = {
   Reports: undefined;
   Skill: { learnerId: string; grade: Grade; area: Area; skill: string };
   RehearsalDetail: { sessionId: string };
-  History: undefined;
+  History: { learnerId: string } | undefined;
   Plan: undefined;
   Worksheets: undefined;
   ParentPin: undefined;

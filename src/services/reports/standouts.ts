@@ -1,28 +1,42 @@
-import { accuracyOf, hasEnough, type SkillTally } from './tally';
+import { getAccuracy, hasEnoughAttempts, type SkillTally } from './tally';
 
-const PLACES = 2;
+const LIST_LENGTH = 2;
 
-/** A skill that is both the best and the weakest one left is a strength from here up. */
-const SECURE_ACCURACY = 0.7;
+/** A skill that ranks first for both lists is a strength at or above this accuracy. */
+const STRENGTH_THRESHOLD = 0.7;
 
-/** The best and the weakest skills. The lists pick in turn, so that few skills are shared fairly. */
+/**
+ * Selects the highest and lowest skills by accuracy. The lists take one skill each per round, so
+ * that both have an entry when only two or three skills have enough attempts.
+ */
 export function standoutsOf(tallies: SkillTally[]) {
-  const ranked = (direction: number, never: number) =>
-    tallies
-      .filter((tally) => hasEnough(tally) && accuracyOf(tally) !== never)
-      .sort((a, b) => direction * (accuracyOf(a) - accuracyOf(b)) || b.attempted - a.attempted);
-  const [best, weakest] = [ranked(-1, 0), ranked(1, 1)];
+  const eligible = tallies.filter(hasEnoughAttempts);
+  const highestFirst = eligible
+    .filter(({ correct }) => correct > 0)
+    .sort((a, b) => getAccuracy(b) - getAccuracy(a) || b.attempted - a.attempted);
+  const lowestFirst = eligible
+    .filter(({ correct, attempted }) => correct < attempted)
+    .sort((a, b) => getAccuracy(a) - getAccuracy(b) || b.attempted - a.attempted);
 
   const strengths: SkillTally[] = [];
   const nextSteps: SkillTally[] = [];
-  const isFree = (tally: SkillTally) => !strengths.includes(tally) && !nextSteps.includes(tally);
-  const pickStrength = () => strengths.push(...best.filter(isFree).slice(0, 1));
-  const pickNextStep = () => nextSteps.push(...weakest.filter(isFree).slice(0, 1));
+  const isUnassigned = (tally: SkillTally) =>
+    !strengths.includes(tally) && !nextSteps.includes(tally);
 
-  for (let place = 0; place < PLACES; place++) {
-    const leader = best.find(isFree);
-    const secure = leader && accuracyOf(leader) >= SECURE_ACCURACY;
-    for (const pick of secure ? [pickStrength, pickNextStep] : [pickNextStep, pickStrength]) pick();
+  function assignFirst(candidates: SkillTally[], list: SkillTally[]) {
+    const candidate = candidates.find(isUnassigned);
+    if (candidate) list.push(candidate);
+  }
+
+  for (let round = 0; round < LIST_LENGTH; round++) {
+    const highest = highestFirst.find(isUnassigned);
+    if (highest && getAccuracy(highest) >= STRENGTH_THRESHOLD) {
+      assignFirst(highestFirst, strengths);
+      assignFirst(lowestFirst, nextSteps);
+    } else {
+      assignFirst(lowestFirst, nextSteps);
+      assignFirst(highestFirst, strengths);
+    }
   }
   return { strengths, nextSteps };
 }

@@ -1,9 +1,14 @@
 import type { Area } from '../bank/vocabulary';
+import { sumOf } from '../collections';
 
-/** `attempted` counts answers only. Questions left blank are counted beside them. */
-export interface Tally {
+export interface AnswerCounts {
+  /** Answered questions only. */
   attempted: number;
   correct: number;
+}
+
+export interface Tally extends AnswerCounts {
+  /** Questions left unanswered. They are reported beside the accuracy, never included in it. */
   blank: number;
 }
 
@@ -12,8 +17,22 @@ export interface SkillTally extends Tally {
   skill: string;
 }
 
-const FEWEST_ATTEMPTS = 5;
+export const MIN_ATTEMPTS = 5;
 
-export const hasEnough = ({ attempted }: Tally) => attempted >= FEWEST_ATTEMPTS;
+export const hasEnoughAttempts = ({ attempted }: AnswerCounts) => attempted >= MIN_ATTEMPTS;
 
-export const accuracyOf = ({ correct, attempted }: Tally) => correct / attempted;
+/** From 0 to 1. Requires `attempted` > 0. */
+export const getAccuracy = ({ correct, attempted }: AnswerCounts) => correct / attempted;
+
+/** An integer that is 0 or 100 only when exact, so 299 of 300 does not display as perfect. */
+export function getPercent(counts: AnswerCounts): number {
+  const percent = (100 * counts.correct) / counts.attempted;
+  if (percent === 0 || percent === 100) return percent;
+  return Math.min(99, Math.max(1, Math.round(percent)));
+}
+
+export const sumTallies = (tallies: Tally[]): Tally => ({
+  attempted: sumOf(tallies, ({ attempted }) => attempted),
+  correct: sumOf(tallies, ({ correct }) => correct),
+  blank: sumOf(tallies, ({ blank }) => blank),
+});

@@ -58,6 +58,9 @@ export const MIGRATIONS = [
   );
   CREATE UNIQUE INDEX oneOpenSession ON sessions (profileId)
     WHERE status IN ('inProgress', 'onBreak');
+  CREATE INDEX completedSessions ON sessions (profileId, grade, ordinal) WHERE status = 'completed';
+  CREATE INDEX completedRehearsals ON sessions (profileId, grade, form, ordinal)
+    WHERE status = 'completed' AND form IS NOT NULL;
 
   -- area, skill and difficulty repeat the question's, so that reports never read its body.
   CREATE TABLE sessionItems (
@@ -97,6 +100,40 @@ export const MIGRATIONS = [
     lastSeenAt TEXT NOT NULL,
     ordinal INTEGER NOT NULL,
     PRIMARY KEY (profileId, area, questionId)
+  ) WITHOUT ROWID;
+
+  -- The tally tables aggregate completed sessions, so that reports never scan sessionItems.
+  CREATE TABLE skillTallies (
+    profileId TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    grade TEXT NOT NULL,
+    area TEXT NOT NULL,
+    skill TEXT NOT NULL,
+    attempted INTEGER NOT NULL,
+    correct INTEGER NOT NULL,
+    blank INTEGER NOT NULL,
+    PRIMARY KEY (profileId, grade, area, skill)
+  ) WITHOUT ROWID;
+
+  -- First tries only. weekStart is the local date of a Monday.
+  CREATE TABLE weekTallies (
+    profileId TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    grade TEXT NOT NULL,
+    weekStart TEXT NOT NULL,
+    area TEXT NOT NULL,
+    attempted INTEGER NOT NULL,
+    correct INTEGER NOT NULL,
+    difficultySum INTEGER NOT NULL,
+    PRIMARY KEY (profileId, grade, weekStart, area)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE slipTallies (
+    profileId TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    grade TEXT NOT NULL,
+    area TEXT NOT NULL,
+    skill TEXT NOT NULL,
+    slip TEXT NOT NULL,
+    occurrences INTEGER NOT NULL,
+    PRIMARY KEY (profileId, grade, area, skill, slip)
   ) WITHOUT ROWID;
   `,
 ];

@@ -1,10 +1,11 @@
 import type { Sql } from '@/device/database';
 import type { Question } from '../bank/question';
-import type { Area } from '../bank/vocabulary';
+import { FORM_LENGTH, type Area } from '../bank/vocabulary';
 import type { Session, SessionItem } from '../session/types';
 import { recordSeen } from './areaHistory';
 import { recordMistakes } from './mistakes';
 import { putRow, readNumber, type Row } from './rows';
+import { recordTallies } from './tallies';
 
 export type SessionHead = Omit<Session, 'items'>;
 export type SessionRow = Row<Omit<SessionHead, 'areas'>> & { areas: string };
@@ -61,25 +62,41 @@ export async function saveProgress(sql: Sql, before: Session, after: Session, no
   const newlyShown = changed.filter(({ shown, order }) => shown && !before.items[order]!.shown);
   await recordSeen(sql, after, newlyShown, now);
   await recordMistakes(sql, before, after);
+  const justCompleted = before.status !== 'completed' && after.status === 'completed';
+  if (justCompleted) await recordTallies(sql, after);
+}
+
+type ItemRow = Row<Omit<SessionItem, 'question'>> & { body: string; skill: string };
+
+/**
+ * `body` is the copy from the first time that the question was served. A later bank can give the
+ * same id another skill or form position, so those two come from this session's own row.
+ */
+function parseQuestion({ body, skill, order }: ItemRow, { type }: SessionRow): Question {
+  const question = JSON.parse(body) as Question;
+  const formPosition = type === 'rehearsal' ? (order % FORM_LENGTH) + 1 : question.formPosition;
+  return { ...question, skill, formPosition };
 }
 
 export async function readSession(sql: Sql, id: string): Promise<Session | null> {
   const [row] = await sql.all<SessionRow>('SELECT * FROM sessions WHERE id = ?', [id]);
   if (!row) return null;
-  const items = await sql.all<Row<Omit<SessionItem, 'question'>> & { body: string }>(
-    `SELECT itemOrder AS "order", selectedOptionId, correct, marked, shown, answeredAt, body
+  const items = await sql.all<ItemRow>(
+    `SELECT itemOrder AS "order", selectedOptionId, correct, marked, shown, answeredAt, skill, body
      FROM sessionItems JOIN servedQuestions ON servedQuestions.id = questionId
      WHERE sessionId = ? ORDER BY itemOrder`,
     [id]
   );
   return {
     ...headOf(row),
-    items: items.map(({ body, ...item }) => ({
-      ...item,
-      question: JSON.parse(body) as Question,
+    items: items.map((item) => ({
+      order: item.order,
+      question: parseQuestion(item, row),
+      selectedOptionId: item.selectedOptionId,
       correct: item.correct === null ? null : !!item.correct,
       marked: !!item.marked,
       shown: !!item.shown,
+      answeredAt: item.answeredAt,
     })),
   };
 }

@@ -1,0 +1,1 @@
+// Each module registers the tests for one part of the Parent Area.
