@@ -1,10 +1,10 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sprout from 'lucide-react-native/icons/sprout';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { ParentChallenge } from '@/components/parentCheck';
 import { Notice, Page, PillButton } from '@/components/primitives';
-import { useDialog } from '@/hooks/useDialog';
+import { DialogContext, useDialog } from '@/hooks/useDialog';
 import { usePonderooStore } from '@/hooks/usePonderoo';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/i18n/common';
@@ -21,11 +21,14 @@ export function TroubleScreen({ fault, onRetry }: TroubleScreenProps) {
   const strings = useStrings(troubleStrings);
   const { cancel } = useStrings(commonStrings);
   const dialog = useDialog();
+  const presentDialog = use(DialogContext);
   const [checking, setChecking] = useState(false);
 
+  // Any open dialog belongs to a screen that has just been unmounted.
+  useEffect(() => presentDialog(null), [presentDialog]);
+
   function confirmAfresh() {
-    const { start, dismissParent } = store.getState();
-    dismissParent();
+    const { start } = store.getState();
     setChecking(false);
     dialog.show({
       title: strings.afreshTitle,

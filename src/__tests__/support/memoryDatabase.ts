@@ -2,6 +2,17 @@ import initSqlJs from 'sql.js';
 
 const engine = initSqlJs();
 
+/** Discards any open transaction. Returns undefined for a damaged file, which sql.js cannot export. */
+function exportCommitted(sqlite) {
+  // The SAVEPOINT starts a transaction if none is open, so that ROLLBACK is always valid.
+  sqlite.exec('SAVEPOINT shutdown; ROLLBACK');
+  try {
+    return sqlite.export();
+  } catch {
+    return undefined;
+  }
+}
+
 /** Real SQLite on a file held in memory. Opening it again is a restart: only what was committed remains. */
 export function memoryDatabase(bytes = undefined) {
   let sqlite;
@@ -10,7 +21,7 @@ export function memoryDatabase(bytes = undefined) {
   /** Cuts off the connection, as the end of the app's process would. */
   function shutDown() {
     generation++;
-    bytes = sqlite?.export() ?? bytes;
+    if (sqlite) bytes = exportCommitted(sqlite) ?? bytes;
     sqlite?.close();
     sqlite = undefined;
     return bytes && new Uint8Array(bytes);
@@ -18,7 +29,7 @@ export function memoryDatabase(bytes = undefined) {
 
   const file = {
     keptFiles: [],
-    /** Called before every statement; it may throw to make that statement fail. */
+    /** Called before every statement; it may throw to fail it, or return a promise to delay it. */
     beforeStatement: (_statement) => {},
     /** Returns a copy of the file. */
     shutDown,
@@ -38,8 +49,8 @@ export function memoryDatabase(bytes = undefined) {
       const guarded =
         (run) =>
         async (statement, values = undefined) => {
+          await file.beforeStatement(statement);
           if (opened !== generation) throw new Error('The connection is closed');
-          file.beforeStatement(statement);
           return run(statement, values);
         };
       return {

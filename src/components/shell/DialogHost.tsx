@@ -1,6 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { DialogContext, type DialogRequest } from '@/hooks/useDialog';
 import { usePonderoo, usePonderooStore } from '@/hooks/usePonderoo';
@@ -62,7 +62,8 @@ function useFailedWriteRequest(): DialogRequest | null {
 export function DialogHost({ children }: { children: ReactNode }) {
   const store = usePonderooStore();
   const [asked, setAsked] = useState<DialogRequest | null>(null);
-  const request = useFailedWriteRequest() ?? asked;
+  const failedWriteRequest = useFailedWriteRequest();
+  const request = failedWriteRequest ?? asked;
 
   const present = useCallback(
     (next: DialogRequest | null) => {
@@ -71,7 +72,19 @@ export function DialogHost({ children }: { children: ReactNode }) {
     },
     [store]
   );
-  const close = () => present(null);
+  // A failed write closes only through its own actions, and the dialog under it then returns.
+  const close = () => {
+    if (!failedWriteRequest) present(null);
+  };
+
+  // A parent's confirmation, such as Delete, must not outlive the Parent Area's lock.
+  useEffect(
+    () =>
+      store.subscribe(({ parentAdmitted }, previous) => {
+        if (previous.parentAdmitted && !parentAdmitted) setAsked(null);
+      }),
+    [store]
+  );
 
   return (
     <DialogContext value={present}>

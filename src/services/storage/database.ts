@@ -1,4 +1,5 @@
 import type { Connection, DatabaseFile, Sql } from '@/device/database';
+import { createSerialQueue } from '@/device/serialQueue';
 import { MIGRATIONS } from './migrations';
 
 export type SqlTask<T> = (sql: Sql) => Promise<T>;
@@ -15,10 +16,13 @@ export type StorageFault = 'unavailable' | 'damaged' | 'newer';
 
 const NEWER_FORMAT = 'The database was written by a newer version';
 
+/** Matched by message, because expo-sqlite's `execAsync` errors carry no SQLite result code. */
+const CORRUPTION_MESSAGE = /malformed|not a database|unsupported file format/i;
+
 export function storageFaultOf(error: unknown): StorageFault {
   if (String(error).includes(NEWER_FORMAT)) return 'newer';
-  // SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB, and a stored question cut short.
-  const damaged = /malformed|not a database/i.test(String(error)) || error instanceof SyntaxError;
+  // JSON.parse throws a SyntaxError on a corrupt question body.
+  const damaged = CORRUPTION_MESSAGE.test(String(error)) || error instanceof SyntaxError;
   return damaged ? 'damaged' : 'unavailable';
 }
 
@@ -57,11 +61,10 @@ export async function openDatabase(file: DatabaseFile): Promise<Database> {
     throw error;
   }
 
-  let last: Promise<unknown> = Promise.resolve();
-  const inTurn = <T>(work: () => Promise<T>) => (last = last.then(work, work)) as Promise<T>;
+  const enqueue = createSerialQueue();
   return {
-    read: (task) => inTurn(() => task(connection)),
-    write: (task) => inTurn(() => inTransaction(connection, task)),
-    close: () => inTurn(() => connection.close()),
+    read: (task) => enqueue(() => task(connection)),
+    write: (task) => enqueue(() => inTransaction(connection, task)),
+    close: () => enqueue(() => connection.close()),
   };
 }

@@ -2,6 +2,7 @@ import { readLearners, readLockout, readSettings } from '@/services/storage/hous
 import type { Slice } from '../slice';
 import type { HouseholdSlice } from './householdSlice';
 import type { ParentGateSlice } from './parentGateSlice';
+import type { PlaySlice } from './playSlice';
 import type { SceneSlice } from './sceneSlice';
 import type { StorageSlice } from './storageSlice';
 
@@ -15,7 +16,7 @@ export interface LifecycleSlice {
   setForeground(active: boolean): void;
 }
 
-type Uses = StorageSlice & HouseholdSlice & ParentGateSlice & SceneSlice;
+type Uses = StorageSlice & HouseholdSlice & ParentGateSlice & PlaySlice & SceneSlice;
 
 export const lifecycleSlice: Slice<LifecycleSlice, Uses> = (set, get) => {
   let starting = false;
@@ -38,7 +39,13 @@ export const lifecycleSlice: Slice<LifecycleSlice, Uses> = (set, get) => {
     async start(afresh) {
       if (starting) return;
       starting = true;
-      set({ started: false, storageFault: null, parentAdmitted: false });
+      set({
+        started: false,
+        storageFault: null,
+        parentAdmitted: false,
+        session: null,
+        savedSession: null,
+      });
       if (await get().connect(afresh)) await readHousehold();
       starting = false;
     },

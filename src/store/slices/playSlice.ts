@@ -5,6 +5,7 @@ import { advance } from '@/services/session/machine';
 import { createStopwatch } from '@/services/session/stopwatch';
 import type { Session, SessionEvent, SessionRequest } from '@/services/session/types';
 import { readNewAreas } from '@/services/storage/areaHistory';
+import { countOpenMistakes } from '@/services/storage/mistakes';
 import { readOpenSession, saveProgress } from '@/services/storage/sessions';
 import type { Slice } from '../slice';
 import type { BankSlice } from './bankSlice';
@@ -30,6 +31,14 @@ export interface PlaySlice {
   /** Runs a rehearsal's clock until the function that it returns is called. */
   runClock(): () => void;
 }
+
+/** A rehearsal's clock runs only while the child is able to answer. */
+export const shouldRunClock = ({
+  session,
+  inForeground,
+  failedWrite,
+}: PlaySlice & StorageSlice & { inForeground: boolean }) =>
+  session?.type === 'rehearsal' && session.status === 'inProgress' && inForeground && !failedWrite;
 
 export const playSlice: Slice<PlaySlice, StorageSlice & BankSlice> = (set, get) => {
   const stopwatch = createStopwatch(() => get().device.clock.elapsed());
@@ -69,7 +78,12 @@ export const playSlice: Slice<PlaySlice, StorageSlice & BankSlice> = (set, get) 
     async beginSession(learner, request) {
       const bank = await get().loadBank();
       if (!bank) return null;
+      // A pending save that ran after this transaction would reopen the abandoned session.
+      await saving;
       const stored = await get().write(async (sql) => {
+        // An empty Retry starts nothing, so it must not abandon the open session.
+        if (request.type === 'retry' && (await countOpenMistakes(sql, learner.id)) === 0)
+          return null;
         const moment = now().toISOString();
         const open = await readOpenSession(sql, learner.id);
         if (open) await saveProgress(sql, open, advance(open, { type: 'quit' }, moment), moment);
@@ -82,6 +96,8 @@ export const playSlice: Slice<PlaySlice, StorageSlice & BankSlice> = (set, get) 
     },
 
     resumeSession(session) {
+      // `session` may have been read before the last save committed. The store's copy is never older.
+      if (session.id === get().session?.id) return;
       stopwatch.clear();
       set({ session, savedSession: session, unspentSeconds: 0 });
     },

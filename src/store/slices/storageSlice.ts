@@ -1,6 +1,7 @@
 import { openDatabase, storageFaultOf } from '@/services/storage/database';
 import type { Database, SqlTask, StorageFault } from '@/services/storage/database';
 import type { Slice } from '../slice';
+import type { SceneSlice } from './sceneSlice';
 
 export interface StorageSlice {
   storageFault: StorageFault | null;
@@ -16,7 +17,7 @@ export interface StorageSlice {
   writeIfPossible(task: SqlTask<void>): Promise<void>;
 }
 
-export const storageSlice: Slice<StorageSlice> = (set, get) => {
+export const storageSlice: Slice<StorageSlice, SceneSlice> = (set, get) => {
   let database: Database | null = null;
   let decision: Promise<boolean> | null = null;
 
@@ -25,9 +26,12 @@ export const storageSlice: Slice<StorageSlice> = (set, get) => {
     (decision ??= new Promise((resolve) => {
       const decide = (tryAgain: boolean) => {
         decision = null;
+        get().changeScene();
         set({ failedWrite: null });
         resolve(tryAgain);
       };
+      // The second tap of a double tap must not land on "Not now" and discard the write.
+      get().changeScene();
       set({ failedWrite: { decide } });
     }));
 
