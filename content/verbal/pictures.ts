@@ -47,7 +47,7 @@ export function writeNames() {
   writeFileSync(join(FOLDER, 'names.json'), `{\n${lines.join(',\n')}\n}\n`);
 }
 
-/** Leaves the folder holding these pictures and no others, with their index. */
+/** Writes the pictures in `names`, their index and their manifest, and deletes all others. */
 export async function writePictures(names: string[]) {
   for (const chunk of inChunks(names, 16)) await Promise.all(chunk.map(drawPicture));
   writeFileSync(
@@ -57,5 +57,7 @@ export async function writePictures(names: string[]) {
       names.map((name) => `  ${name}: require('./${name}.webp'),\n`).join('') +
       '};\n'
   );
+  // Validation imports this list, because importing the index would add it to the initial bundle.
+  writeFileSync(join(FOLDER, 'manifest.json'), `${JSON.stringify(names, null, 1)}\n`);
   for (const name of drawnPictures()) if (!names.includes(name)) rmSync(picturePath(name));
 }

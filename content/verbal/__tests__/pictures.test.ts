@@ -1,5 +1,6 @@
 import { statSync } from 'node:fs';
 import { pictureFiles } from '@assets/pictures';
+import manifest from '@assets/pictures/manifest.json';
 import names from '@assets/pictures/names.json';
 import { sumOf } from '@/services/collections';
 import { itemOf } from '@/services/figures/verbal/items';
@@ -15,6 +16,10 @@ describe('the shipped pictures', () => {
   it('are just those that the bank uses, on disk and in the index', () => {
     expect(drawnPictures()).toEqual(needed);
     expect(Object.keys(pictureFiles)).toEqual(needed);
+  });
+
+  it('match the manifest that start-up validation reads', () => {
+    expect(manifest).toEqual(Object.keys(pictureFiles));
   });
 
   it('have the names that the catalogue gives them', () => {

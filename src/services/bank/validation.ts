@@ -1,4 +1,4 @@
-import { pictureFiles } from '@assets/pictures';
+import pictureManifest from '@assets/pictures/manifest.json';
 import { inChunks, upTo } from '../collections';
 import { pause } from '../waiting';
 import { questionSchema, type Question } from './schema';
@@ -7,6 +7,8 @@ import { AREAS, FORM_LENGTH, FORMS, GRADES, type Area, type Grade } from './voca
 
 /** Few enough questions that a tap never waits long behind one slice. */
 const SLICE = 120;
+
+const bundledPictures = new Set(pictureManifest);
 
 const picturesIn = (image: string) => /^(?:pic|pair):(.*)/.exec(image)?.[1]?.split('+') ?? [];
 
@@ -24,7 +26,7 @@ function checkQuestion(entry: unknown, grade: Grade, area: Area, ids: Set<string
   demand(optionIds.has(question.correctOptionId), `${id} has no key among its options`);
   demand((question.pool === 'daily') === (question.formPosition === null), `${id} is misplaced`);
   demand(
-    options.every(({ image }) => picturesIn(image).every((name) => name in pictureFiles)),
+    options.every(({ image }) => picturesIn(image).every((name) => bundledPictures.has(name))),
     `${id} lacks a picture`
   );
   ids.add(id);
