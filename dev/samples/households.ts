@@ -2,92 +2,101 @@ import { AREAS, FORMS, type Area, type Form, type Grade } from '@/services/bank/
 import { upTo } from '@/services/collections';
 import type { SessionRequest } from '@/services/session/types';
 
-/** One session of a sample learner's past. */
-export interface Sitting {
+export interface SampleSession {
   daysAgo: number;
   request: SessionRequest;
-  /** Narrows a practice to one of its area's skills. */
-  oneSkill?: boolean;
-  /** The learner's grade at the time, if it was an earlier one. */
+  /** Restricts a practice request to one randomly chosen skill of its area. */
+  singleSkill?: boolean;
+  /** Overrides the learner's current grade. */
   grade?: Grade;
-  /** How many questions at the end of each battery are left blank. */
-  blanks?: number;
-  quits?: boolean;
+  /** The number of unanswered questions at the end of each battery. */
+  blankCount?: number;
+  abandoned?: boolean;
 }
 
 export interface SampleLearner {
   name: string;
   grade: Grade;
   /** Oldest first. */
-  sittings: Sitting[];
+  sessions: SampleSession[];
 }
 
-const practice = (area: Area) => ({ request: { type: 'practice', area } }) as const;
+type SessionTemplate = Omit<SampleSession, 'daysAgo'>;
 
-const rehearsal = (areas: readonly Area[], form: Form, blanks: number, timed = true) =>
-  ({ request: { type: 'rehearsal', areas, form, timed }, blanks }) as const;
+export const SIX_WEEKS_IN_DAYS = 42;
+const SESSIONS_PER_REHEARSAL = 20;
 
-const ROUTINE = AREAS.flatMap((area): Omit<Sitting, 'daysAgo'>[] => [
-  ...AREAS.map(practice),
+const buildPractice = (area: Area): SessionTemplate => ({ request: { type: 'practice', area } });
+
+const buildRehearsal = (
+  areas: readonly Area[],
+  form: Form,
+  { blankCount = 0, timed = true } = {}
+): SessionTemplate => ({ request: { type: 'rehearsal', areas, form, timed }, blankCount });
+
+const PRACTICE_CYCLE = AREAS.flatMap((area): SessionTemplate[] => [
+  ...AREAS.map(buildPractice),
   { request: { type: 'quick' } },
   { request: { type: 'retry' } },
-  { ...practice(area), oneSkill: true },
+  { ...buildPractice(area), singleSkill: true },
 ]);
 
-/** Everyday practice, spread evenly over some days, of which today is the last. */
-const routine = (count: number, days: number): Sitting[] =>
-  upTo(count).map((at) => ({
-    ...ROUTINE[at % ROUTINE.length]!,
-    daysAgo: Math.floor(((count - 1 - at) * days) / count),
+/** Distributes `sessionCount` sessions evenly over the `dayCount` days that end today. */
+const buildPracticeHistory = (sessionCount: number, dayCount: number): SampleSession[] =>
+  upTo(sessionCount).map((index) => ({
+    ...PRACTICE_CYCLE[index % PRACTICE_CYCLE.length]!,
+    daysAgo: Math.floor(((sessionCount - 1 - index) * dayCount) / sessionCount),
   }));
 
-const sixWeeks = (count: number, others: Sitting[]) =>
-  [...routine(count, 42), ...others].sort((a, b) => b.daysAgo - a.daysAgo);
+const buildSixWeekHistory = (practiceCount: number, extraSessions: SampleSession[]) =>
+  [...buildPracticeHistory(practiceCount, SIX_WEEKS_IN_DAYS), ...extraSessions].sort(
+    (a, b) => b.daysAgo - a.daysAgo
+  );
 
-const family: SampleLearner[] = [
+const FAMILY: SampleLearner[] = [
   {
     name: 'Sofía',
     grade: '2',
-    sittings: sixWeeks(46, [
-      { daysAgo: 30, ...rehearsal(AREAS, 'A', 6) },
-      { daysAgo: 17, ...practice('nonverbal'), quits: true },
-      { daysAgo: 12, ...rehearsal(['nonverbal'], 'A', 0, false) },
-      { daysAgo: 1, ...rehearsal(AREAS, 'B', 2) },
+    sessions: buildSixWeekHistory(46, [
+      { daysAgo: 30, ...buildRehearsal(AREAS, 'A', { blankCount: 6 }) },
+      { daysAgo: 17, ...buildPractice('nonverbal'), abandoned: true },
+      { daysAgo: 12, ...buildRehearsal(['nonverbal'], 'A', { timed: false }) },
+      { daysAgo: 1, ...buildRehearsal(AREAS, 'B', { blankCount: 2 }) },
     ]),
   },
   {
     name: 'Leo',
     grade: 'K',
-    sittings: sixWeeks(9, [{ daysAgo: 6, ...rehearsal(['verbal'], 'A', 14, false) }]),
+    sessions: buildSixWeekHistory(9, [
+      { daysAgo: 6, ...buildRehearsal(['verbal'], 'A', { blankCount: 14, timed: false }) },
+    ]),
   },
   {
     name: 'Maya',
     grade: '4',
-    sittings: sixWeeks(34, [
-      { daysAgo: 33, ...rehearsal(['quantitative'], 'A', 3) },
-      { daysAgo: 15, ...rehearsal(['quantitative'], 'A', 9) },
-      { daysAgo: 9, ...rehearsal(['verbal'], 'A', 0), quits: true },
-      { daysAgo: 3, ...rehearsal(['quantitative'], 'B', 0) },
-    ]).map((sitting) => (sitting.daysAgo >= 28 ? { ...sitting, grade: '3' } : sitting)),
+    sessions: buildSixWeekHistory(34, [
+      { daysAgo: 33, ...buildRehearsal(['quantitative'], 'A', { blankCount: 3 }) },
+      { daysAgo: 15, ...buildRehearsal(['quantitative'], 'A', { blankCount: 9 }) },
+      { daysAgo: 9, ...buildRehearsal(['verbal'], 'A'), abandoned: true },
+      { daysAgo: 3, ...buildRehearsal(['quantitative'], 'B') },
+    ]).map((session) => (session.daysAgo >= 28 ? { ...session, grade: '3' } : session)),
   },
 ];
 
-const REHEARSAL_EVERY = 20;
-
-/** The same three learners, each with two sessions a day, all in their present grade. */
-const steady = (count: number) =>
-  family.map((learner) => ({
-    ...learner,
-    sittings: routine(count, count / 2).map((sitting, at) => {
-      const turn = at / REHEARSAL_EVERY;
-      if (!Number.isInteger(turn)) return sitting;
-      const [area, form] = [AREAS[turn % AREAS.length]!, FORMS[turn % FORMS.length]!];
-      return { daysAgo: sitting.daysAgo, ...rehearsal([area], form, 3) };
-    }),
-  }));
+/** The same three learners, each with `sessionCount` sessions at two a day in the current grade. */
+function buildBenchmarkHousehold(sessionCount: number): SampleLearner[] {
+  const sessions = buildPracticeHistory(sessionCount, sessionCount / 2).map((session, index) => {
+    if (index % SESSIONS_PER_REHEARSAL !== 0) return session;
+    const rehearsalIndex = index / SESSIONS_PER_REHEARSAL;
+    const area = AREAS[rehearsalIndex % AREAS.length]!;
+    const form = FORMS[rehearsalIndex % FORMS.length]!;
+    return { daysAgo: session.daysAgo, ...buildRehearsal([area], form, { blankCount: 3 }) };
+  });
+  return FAMILY.map((learner) => ({ ...learner, sessions }));
+}
 
 export const HOUSEHOLDS: Record<string, SampleLearner[]> = {
-  family,
-  usual: steady(100),
-  large: steady(1000),
+  family: FAMILY,
+  usual: buildBenchmarkHousehold(100),
+  large: buildBenchmarkHousehold(1000),
 };

@@ -1,8 +1,8 @@
 import type { Device } from '@/device';
 
 /**
- * With `?samples=family`, `usual` or `large`, fills a database that has no learners.
- * `sampleRows()` then gives the raw rows, against which a test can check the screens.
+ * With `?samples=family`, `usual` or `large`, seeds a database that has no learners.
+ * `sampleRows()` then returns the raw rows, so that tests can recompute what the screens show.
  */
 export function withSamples(device: Device, options: URLSearchParams): Device {
   const household = options.get('samples');
@@ -10,17 +10,17 @@ export function withSamples(device: Device, options: URLSearchParams): Device {
 
   const open = async () => {
     const connection = await device.database.open();
-    const rowsOf = (table: string) => connection.all(`SELECT * FROM ${table}`);
+    const readTable = (table: string) => connection.all(`SELECT * FROM ${table}`);
     // A new file has no tables yet.
-    const learners = await rowsOf('profiles').catch(() => []);
+    const learners = await readTable('profiles').catch(() => []);
     if (learners.length === 0) {
       const { seedHousehold } = await import('./seed');
       await seedHousehold(household, connection, device);
     }
     const sampleRows = async () => ({
-      profiles: await rowsOf('profiles'),
-      sessions: await rowsOf('sessions'),
-      sessionItems: await rowsOf('sessionItems'),
+      profiles: await readTable('profiles'),
+      sessions: await readTable('sessions'),
+      sessionItems: await readTable('sessionItems'),
     });
     Object.assign(globalThis, { sampleRows });
     return connection;
