@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { usePonderoo } from './usePonderoo';
 
 /**
- * Whom a parent's screen is about: at first the learner whose Home is open, or else the first one.
- * Choosing another leaves that Home as it is. `learner` is undefined while there is nobody.
+ * The learner selected on a parent screen: initially `initialId`, else the active learner, else the
+ * first. `choose` does not change the active learner. `learner` is undefined if there are none.
  */
-export function useReportedLearner(firstId?: string) {
+export function useReportedLearner(initialId?: string) {
   const learners = usePonderoo((state) => state.learners);
-  const homeId = usePonderoo((state) => state.learnerId);
-  const [chosenId, choose] = useState(firstId ?? homeId);
-  return { learner: learners.find(({ id }) => id === chosenId) ?? learners[0], choose };
+  const activeId = usePonderoo((state) => state.learnerId);
+  const [selectedId, choose] = useState(initialId ?? activeId);
+  return { learner: learners.find(({ id }) => id === selectedId) ?? learners[0], choose };
 }

@@ -1,5 +1,6 @@
 import { usePonderoo } from '@/hooks/usePonderoo';
 import { useStrings } from '@/hooks/useStrings';
+import { useWindow } from '@/hooks/useWindow';
 import { reportStrings } from '@/i18n/reports';
 import type { Learner } from '@/services/learners';
 import { LearnerAvatar } from '../learners';
@@ -10,17 +11,19 @@ interface LearnerSwitchProps {
   onChoose: (id: string) => void;
 }
 
-/** Says whom a parent's screen is about, and changes it. Goes with `useReportedLearner`. */
+/** Selects the learner on a parent screen. Takes its props from `useReportedLearner`. */
 export function LearnerSwitch({ learner, onChoose }: LearnerSwitchProps) {
   const strings = useStrings(reportStrings);
   const learners = usePonderoo((state) => state.learners);
+  // Three pills with avatars do not fit on one line of a phone.
+  const showAvatars = useWindow().tablet || learners.length < 3;
   return (
     <Choices
       label={strings.learner}
       choices={learners.map(({ id, name, avatar }) => ({
         value: id,
         label: name,
-        picture: <LearnerAvatar avatar={avatar} size={28} />,
+        picture: showAvatars && <LearnerAvatar avatar={avatar} size={28} />,
       }))}
       value={learner.id}
       onChange={onChoose}

@@ -1,1 +1,10 @@
+export { FormComparisonPanel } from './FormComparisonPanel';
+export { HelpText } from './HelpText';
+export { HistoryList } from './HistoryList';
 export { LearnerSwitch } from './LearnerSwitch';
+export { NoLearnersPage } from './NoLearnersPage';
+export { RehearsalSummary } from './RehearsalSummary';
+export { ReportPanels } from './ReportPanels';
+export { SkillEmblem } from './SkillEmblem';
+export { SkillResultPanel } from './SkillResultPanel';
+export { UnofficialNote } from './UnofficialNote';

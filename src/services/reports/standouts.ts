@@ -1,4 +1,4 @@
-import { getAccuracy, hasEnoughAttempts, type SkillTally } from './tally';
+import { compareHighestFirst, getAccuracy, hasEnoughAttempts, type SkillTally } from './tally';
 
 const LIST_LENGTH = 2;
 
@@ -11,9 +11,7 @@ const STRENGTH_THRESHOLD = 0.7;
  */
 export function standoutsOf(tallies: SkillTally[]) {
   const eligible = tallies.filter(hasEnoughAttempts);
-  const highestFirst = eligible
-    .filter(({ correct }) => correct > 0)
-    .sort((a, b) => getAccuracy(b) - getAccuracy(a) || b.attempted - a.attempted);
+  const highestFirst = eligible.filter(({ correct }) => correct > 0).sort(compareHighestFirst);
   const lowestFirst = eligible
     .filter(({ correct, attempted }) => correct < attempted)
     .sort((a, b) => getAccuracy(a) - getAccuracy(b) || b.attempted - a.attempted);

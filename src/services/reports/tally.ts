@@ -24,6 +24,10 @@ export const hasEnoughAttempts = ({ attempted }: AnswerCounts) => attempted >= M
 /** From 0 to 1. Requires `attempted` > 0. */
 export const getAccuracy = ({ correct, attempted }: AnswerCounts) => correct / attempted;
 
+/** Sorts by descending accuracy, then by descending attempts. */
+export const compareHighestFirst = (a: AnswerCounts, b: AnswerCounts) =>
+  getAccuracy(b) - getAccuracy(a) || b.attempted - a.attempted;
+
 /** An integer that is 0 or 100 only when exact, so 299 of 300 does not display as perfect. */
 export function getPercent(counts: AnswerCounts): number {
   const percent = (100 * counts.correct) / counts.attempted;
@@ -36,3 +40,5 @@ export const sumTallies = (tallies: Tally[]): Tally => ({
   correct: sumOf(tallies, ({ correct }) => correct),
   blank: sumOf(tallies, ({ blank }) => blank),
 });
+
+export const formatPercent = (counts: AnswerCounts) => `${getPercent(counts)}%`;

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '@/hooks/useStrings';
+import { commonStrings } from '@/i18n/common';
+import { dateFormats } from '@/i18n/dateFormats';
+import { reportStrings } from '@/i18n/reports';
+import { getMeanDifficulty, type WeekTally } from '@/services/reports/progress';
+import { formatPercent, hasEnoughAttempts } from '@/services/reports/tally';
+import { palette, space } from '@/theme';
+import { Copy, Row } from '../primitives';
+
+function WeekRow({ week }: { week: WeekTally }) {
+  const { weekLabel, difficultyValue } = useStrings(reportStrings);
+  const { outOf } = useStrings(commonStrings);
+  const date = useStrings(dateFormats).monthDay(week.weekStart);
+  const counts = outOf(week.correct, week.attempted);
+  const spokenResult = hasEnoughAttempts(week) ? `${counts}, ${formatPercent(week)}` : counts;
+  const difficulty = difficultyValue(getMeanDifficulty(week).toFixed(1));
+  return (
+    <Row
+      accessible
+      role="listitem"
+      aria-label={weekLabel(date, spokenResult, difficulty)}
+      testID="week-row"
+      style={styles.row}
+    >
+      <Copy variant="small" style={styles.week}>
+        {date}
+      </Copy>
+      <Copy variant="small" style={styles.result}>
+        {counts}
+      </Copy>
+      <Copy variant="small" style={styles.difficulty}>
+        {difficulty}
+      </Copy>
+    </Row>
+  );
+}
+
+/** Phones have no table semantics, so each row's label repeats the column names. */
+export function WeekTable({ weeks }: { weeks: WeekTally[] }) {
+  const strings = useStrings(reportStrings);
+  return (
+    <View>
+      <Row aria-hidden style={styles.header}>
+        <Copy variant="caption" color={palette.quiet} style={styles.week}>
+          {strings.weekColumn}
+        </Copy>
+        <Copy variant="caption" color={palette.quiet} style={styles.result}>
+          {strings.firstTriesColumn}
+        </Copy>
+        <Copy variant="caption" color={palette.quiet} style={styles.difficulty}>
+          {strings.difficultyColumn}
+        </Copy>
+      </Row>
+      <View role="list">
+        {weeks.map((week) => (
+          <WeekRow key={week.weekStart} week={week} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'flex-end', paddingVertical: space.xs },
+  row: { paddingVertical: space.xs + 2, borderTopWidth: 1, borderTopColor: palette.hairline },
+  week: { flex: 4 },
+  result: { flex: 6 },
+  difficulty: { flex: 5, textAlign: 'right' },
+});
