@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 import { launch } from '@/store';
 import { App } from '../App';
 import { browserDevice } from './browserDevice';
@@ -7,7 +8,12 @@ import { withSamples } from './samples';
 import { warnOfSecondTab } from './secondTab';
 
 const options = new URLSearchParams(location.search);
-const store = launch(withFaults(withSamples(browserDevice(options), options), options));
 
-registerRootComponent(() => <App store={store} />);
-warnOfSecondTab();
+if (options.get('screen') === 'empty') {
+  // The benchmark's baseline: the same bundle, with no store and no screens.
+  registerRootComponent(() => <View testID="empty-view" />);
+} else {
+  const store = launch(withFaults(withSamples(browserDevice(options), options), options));
+  registerRootComponent(() => <App store={store} />);
+  warnOfSecondTab();
+}
