@@ -11,11 +11,12 @@ export type FaultName =
   | 'openFails'
   | 'newerFormat'
   | 'voiceListHangs'
-  | 'speechHangs'
   | 'renderError';
 
 interface FaultControls {
   active: FaultName;
+  inTransaction?: boolean;
+  commitSuspended?: boolean;
   /** Permanently corrupts the open database's schema. SQLite reports it at the next launch. */
   corruptDatabase?: () => Promise<void>;
 }
@@ -35,14 +36,16 @@ function wrapConnection(connection: Connection, faults: FaultControls): Connecti
       return connection.all(reportsNewer ? NEWER_FORMAT_QUERY : statement, values);
     },
     async script(statements) {
+      if (statements.startsWith('BEGIN')) faults.inTransaction = true;
       if (statements === 'COMMIT') {
         if (faults.active === 'diskFull') throw new Error('database or disk is full');
         if (faults.active === 'commitHangs') {
-          console.info('COMMIT suspended');
+          faults.commitSuspended = true;
           await waitForever();
         }
       }
-      return connection.script(statements);
+      await connection.script(statements);
+      if (statements === 'COMMIT' || statements === 'ROLLBACK') faults.inTransaction = false;
     },
   };
 }
@@ -63,8 +66,6 @@ function wrapSpeech(engine: SpeechEngine, faults: FaultControls): SpeechEngine {
   return {
     ...engine,
     voices: () => (faults.active === 'voiceListHangs' ? waitForever() : engine.voices()),
-    speak: (utterance, onEnd) =>
-      engine.speak(utterance, faults.active === 'speechHangs' ? () => {} : onEnd),
   };
 }
 
