@@ -13,14 +13,16 @@ interface AreaTileProps {
   area: Area;
   /** Undefined while it is being read. */
   answeredToday: number | undefined;
+  isCompact: boolean;
   onPress: () => void;
 }
 
-export function AreaTile({ area, answeredToday, onPress }: AreaTileProps) {
+export function AreaTile({ area, answeredToday, isCompact, onPress }: AreaTileProps) {
   const { areas } = useStrings(commonStrings);
   const { today } = useStrings(homeStrings);
   const { tablet } = useWindow();
   const { strong, tint } = tones[area];
+  const phoneEmblemSize = isCompact ? 44 : 60;
   return (
     <TouchableRipple
       borderless
@@ -29,7 +31,7 @@ export function AreaTile({ area, answeredToday, onPress }: AreaTileProps) {
       style={[styles.tile, tablet && styles.tall, { backgroundColor: tint }]}
     >
       <>
-        <AreaEmblem area={area} size={tablet ? 104 : 60} />
+        <AreaEmblem area={area} size={tablet ? 104 : phoneEmblemSize} />
         <Copy variant={tablet ? 'title' : 'label'} color={strong} style={styles.name}>
           {areas[area]}
         </Copy>

@@ -1,0 +1,1 @@
+export { LearnerPlan } from './LearnerPlan';
