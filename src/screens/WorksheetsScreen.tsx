@@ -6,6 +6,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useState, type ComponentProps } from 'react';
+import { TwoColumns } from '@/components/layout';
 import { Choices, Copy, Loading, Page, Panel, PillButton, share } from '@/components/primitives';
 import { usePonderoo } from '@/hooks/usePonderoo';
 import { useReportedLearner } from '@/hooks/useReportedLearner';
@@ -52,7 +53,7 @@ export function WorksheetsScreen() {
   });
   if (!bank) {
     return (
-      <Page title={title}>
+      <Page title={title} wide>
         <Loading />
       </Page>
     );
@@ -62,20 +63,8 @@ export function WorksheetsScreen() {
   const skills = distinct(dailyPool(bank, options.grade, options.area).map(({ skill }) => skill));
   const printCount = Math.min(options.questionCount, getWorksheetPool(bank, options).length);
 
-  return (
-    <Page
-      title={title}
-      footer={
-        <PillButton
-          label={isPrinting ? strings.preparing : strings.print(printCount)}
-          icon={Printer}
-          disabled={isPrinting}
-          onPress={() => startPrint(bank, options)}
-          style={share}
-        />
-      }
-    >
-      <Copy color={palette.quiet}>{strings.intro}</Copy>
+  const topicPanels = (
+    <>
       <ChoicePanel
         label={strings.grade}
         icon={GraduationCap}
@@ -100,6 +89,11 @@ export function WorksheetsScreen() {
         value={options.skill}
         onChange={(skill) => updateOptions({ skill })}
       />
+    </>
+  );
+
+  const formatPanels = (
+    <>
       <ChoicePanel
         label={strings.questionCount}
         icon={ListOrdered}
@@ -119,6 +113,25 @@ export function WorksheetsScreen() {
         value={options.language}
         onChange={(value) => updateOptions({ language: value })}
       />
+    </>
+  );
+
+  return (
+    <Page
+      title={title}
+      wide
+      footer={
+        <PillButton
+          label={isPrinting ? strings.preparing : strings.print(printCount)}
+          icon={Printer}
+          disabled={isPrinting}
+          onPress={() => startPrint(bank, options)}
+          style={share}
+        />
+      }
+    >
+      <Copy color={palette.quiet}>{strings.intro}</Copy>
+      <TwoColumns start={topicPanels} end={formatPanels} />
     </Page>
   );
 }

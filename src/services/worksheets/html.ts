@@ -19,8 +19,8 @@ interface RenderContext {
 const OPTION_LETTERS = 'ABCDE';
 const STROKE_MARGIN = 3;
 
-/** CSS pixels per figure unit. Three questions with tall stems fit on a page. */
-const SCALES = { noStem: 1.15, shortStem: 0.86, tallStem: 0.72, answerKey: 0.6 };
+/** CSS pixels per figure unit. A page holds three to five questions. */
+const SCALES = { withoutStem: 1.02, withStem: 0.7, answerKey: 0.6 };
 
 const escapeHtml = (text: string) =>
   text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -41,9 +41,9 @@ function renderFigure(
 
 /** A stem and its options share one scale, because size can be the rule. */
 function chooseLayout(stem: StemLayout | null) {
-  if (!stem) return { scale: SCALES.noStem, direction: 'column' };
-  if (stem.height < 2 * TILE) return { scale: SCALES.shortStem, direction: 'column' };
-  return { scale: SCALES.tallStem, direction: stem.width <= 5.2 * TILE ? 'row' : 'column' };
+  if (!stem) return { scale: SCALES.withoutStem, direction: 'column' };
+  const fitsBesideOptions = stem.height >= 2 * TILE && stem.width <= 5.2 * TILE;
+  return { scale: SCALES.withStem, direction: fitsBesideOptions ? 'row' : 'column' };
 }
 
 function renderQuestion(question: Question, index: number, context: RenderContext) {
@@ -60,7 +60,7 @@ function renderQuestion(question: Question, index: number, context: RenderContex
     <h2>${index + 1}. ${escapeHtml(promptOf(question, context.language))}</h2>
     <div class="board ${direction}">
       ${stem ? renderFigure('stem', stemDrawing(stem, question.area), scale, context) : ''}
-      <div class="options">${options.join('')}</div>
+      <div class="options" data-count="${options.length}">${options.join('')}</div>
     </div>
   </section>`;
 }
