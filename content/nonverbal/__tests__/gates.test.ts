@@ -1,6 +1,7 @@
 import { keyOf } from '@/services/bank/question';
 import { distinct, upTo } from '@/services/collections';
 import { readFigure, writeFigure } from '@/services/figures/nonverbal/figure';
+import { SHAPES } from '@/services/figures/nonverbal/outlines';
 import { diceFor } from '@/services/random';
 import { slips } from '@/services/wording/nonverbal/slips';
 import { readPhrase } from '@/services/wording/phrase';
@@ -48,10 +49,23 @@ describe('the fairness gate', () => {
     ['a square inside a moon', 'sh:s9i2', /touch/],
     ['a dot under a star', 'tr:k3d2r2', /touch/],
     ['five big stars', 'sh:s5z4n5', /leaves its tile/],
+    ['six arrows tip to tail', 'sh:s14n6p2', /pointers are under 9 units apart/],
     ['a badge with no parts', 'pa:k10', /blank/],
   ])('finds fault with %s', (_, image, fault) => {
     expect(neatnessFaults(image).join()).toMatch(fault);
   });
+});
+
+test('no shipped tile has multiple rockets, whose heading is unclear at that size', () => {
+  const rocket = SHAPES.indexOf('rocket') + 1;
+  const figures = bank
+    .flatMap(({ stemImage, options }) => [
+      ...stemImage.split('|'),
+      ...options.map(({ image }) => image),
+    ])
+    .filter((image) => image.startsWith('sh:'))
+    .map(readFigure);
+  expect(figures.filter(({ shape, count }) => shape === rocket && count > 1)).toEqual([]);
 });
 
 describe('the check on slips', () => {
@@ -64,6 +78,19 @@ describe('the check on slips', () => {
     const key = keyOf(question).image;
     expect(isTrueSlip(slip, question.stemImage, image, key)).toBe(true);
     expect(isTrueSlip(slip, question.stemImage, key, key)).toBe(false);
+  });
+
+  describe('with a moving shaded cell and a static star', () => {
+    const stem = 'grid|4|tr:k1h1r4|tr:k1h2r4|tr:k1h3r4|?';
+    const key = 'tr:k1h4r4';
+
+    test('rejects wrongPlace for the star', () => {
+      expect(isTrueSlip('wrongPlace|r', stem, 'tr:k1h4r2', key)).toBe(false);
+    });
+
+    test('rejects movedStaticMarker for the shaded cell', () => {
+      expect(isTrueSlip('movedStaticMarker|h', stem, 'tr:k1h1r4', key)).toBe(false);
+    });
   });
 });
 

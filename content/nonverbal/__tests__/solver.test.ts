@@ -94,6 +94,8 @@ describe('an ambiguous question has two', () => {
       [0, 2, 4, null],
       [6, 2],
     ],
+    ['a turn with one visible step, or alternation', arrow, 4, [4, null, 0, 2], [6, 2]],
+    ['a move with one visible step, or alternation', dotAt, 4, [1, 3, null, 7], [5, 1]],
     ['an arrow and its own mirror image', arrow, 4, [2, 4, 6, null], [0, 8]],
   ])('%s', (_, tile, columns, cells, options) => {
     expect(solve(tile, columns, cells, options)).toEqual(options);

@@ -27,6 +27,16 @@ test.each([
   ['goesFrom|9|f|1|3', 'The moon goes from empty to striped.', 'La luna pasa de vacía a rayada.'],
   ['goesFrom|6&|z|2|4', 'It also goes from small to big.', 'También pasa de pequeño a grande.'],
   ['becomes|t|5|1', 'The walls become a ring.', 'Las paredes se convierten en un aro.'],
+  [
+    'countChanges|r|3|2',
+    'In each row, the amount goes from 3 to 2.',
+    'En cada fila, la cantidad pasa de 3 a 2.',
+  ],
+  [
+    'kept|r|v|2',
+    'The row with the gap has double lines going down.',
+    'La fila incompleta lleva líneas dobles verticales.',
+  ],
   ['answer|pa:k8m7', 'So we need these 3 petals.', 'Por eso buscamos estos 3 pétalos.'],
 ])('the sentence %s', (phrase, ...expected) => {
   expect(inBoth((language) => wordSentence('nonverbal', phrase, language))).toEqual(expected);

@@ -1,5 +1,7 @@
 import { drawFigure } from '@/services/figures/nonverbal';
+import { readFigure } from '@/services/figures/nonverbal/figure';
 import { sidesOf, type Polygon } from '@/services/figures/nonverbal/geometry';
+import { outlineOf } from '@/services/figures/nonverbal/outlines';
 import { LINE_WIDTH } from '@/services/figures/nonverbal/paint';
 import { BLEED } from '@/services/figures/nonverbal/panelTiles';
 import type { Point } from '@/services/figures/paths';
@@ -9,6 +11,9 @@ import { remembered, tracesOf } from './sight';
 
 /** Clear space between a stroke and the frame of its box. */
 const MARGIN = 2;
+
+/** Minimum distance between copies of a pointer. Any closer, and tips merge with tails. */
+const POINTER_CLEARANCE = 9;
 
 function leavesTile(shape: PathShape): boolean {
   // Only the unstroked pattern of a panel runs to the edge. Path data is rounded to a tenth.
@@ -35,27 +40,38 @@ const dotsAlong = (outline: Polygon) =>
     ]);
   });
 
-const liesBeyond = (a: Polygon, b: Polygon) =>
+const isSeparatedOnAxis = (a: Polygon, b: Polygon, clearance: number) =>
   [0, 1].some(
     (axis) =>
-      Math.min(...a.map((point) => point[axis]!)) - LINE_WIDTH >=
+      Math.min(...a.map((point) => point[axis]!)) - clearance >=
       Math.max(...b.map((point) => point[axis]!))
   );
 
-function touch(a: Polygon, b: Polygon): boolean {
-  if (liesBeyond(a, b) || liesBeyond(b, a)) return false;
+/** True if the boundaries of `a` and `b` are less than `clearance` apart anywhere. */
+export function isCloserThan(a: Polygon, b: Polygon, clearance: number): boolean {
+  if (isSeparatedOnAxis(a, b, clearance) || isSeparatedOnAxis(b, a, clearance)) return false;
   const sides = sidesOf(b);
-  return dotsAlong(a).some((dot) => sides.some((side) => distance(dot, side) < LINE_WIDTH));
+  return dotsAlong(a).some((dot) => sides.some((side) => distance(dot, side) < clearance));
+}
+
+const violatesClearance = (outlines: Polygon[], clearance: number) =>
+  outlines.some((a, index) => outlines.slice(index + 1).some((b) => isCloserThan(a, b, clearance)));
+
+function hasMultiplePointers(image: string): boolean {
+  const { shape, count } = readFigure(image);
+  return count > 1 && outlineOf(shape).build === 'pointer';
 }
 
 /** What is wrong with a tile as it is drawn. */
 export const neatnessFaults = remembered((image: string): string[] => {
   const shapes = drawFigure(image);
   const outlines = shapes.filter(({ stroke }) => stroke === palette.text).flatMap(tracesOf);
-  const overlaps = outlines.some((a, at) => outlines.slice(at + 1).some((b) => touch(a, b)));
+  const overlaps = violatesClearance(outlines, LINE_WIDTH);
+  const isCrowded = hasMultiplePointers(image) && violatesClearance(outlines, POINTER_CLEARANCE);
   return [
     ...(shapes.length === 0 ? [`${image} is blank`] : []),
     ...(shapes.some(leavesTile) ? [`${image} leaves its tile`] : []),
     ...(overlaps ? [`shapes touch in ${image}`] : []),
+    ...(isCrowded ? [`pointers are under ${POINTER_CLEARANCE} units apart in ${image}`] : []),
   ];
 });

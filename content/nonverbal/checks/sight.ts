@@ -1,6 +1,11 @@
 import { inChunks, upTo } from '@/services/collections';
 import { drawFigure } from '@/services/figures/nonverbal';
-import { readFigure, writeFigure, type Figure } from '@/services/figures/nonverbal/figure';
+import {
+  readFigure,
+  writeFigure,
+  type Figure,
+  type Trait,
+} from '@/services/figures/nonverbal/figure';
 import { spansAt } from '@/services/figures/nonverbal/geometry';
 import { SHAPES } from '@/services/figures/nonverbal/outlines';
 import type { Point } from '@/services/figures/paths';
@@ -33,6 +38,8 @@ const cornersOf = (image: string) => drawFigure(image).flatMap(tracesOf).flat();
 
 const covers = (a: Point[], b: Point[]) =>
   b.every(([x, y]) => a.some(([u, v]) => Math.abs(x - u) + Math.abs(y - v) < 1));
+
+export const MARKER_TRAITS: Trait[] = ['shade', 'dot', 'star'];
 
 const POSES = upTo(16);
 
@@ -75,19 +82,24 @@ export const see = remembered((written: string): Sight => {
 export const carries = (moved: number[], from: Sight, to: Sight) =>
   from.poses.some((pose) => to.poses.includes(moved[pose]!));
 
+/** Where ink starts or stops at height `y`. An endpoint inside another polygon is not visible. */
+function findInkBoundaries(polygons: Point[][], y: number): Point[] {
+  const spans = polygons.flatMap((polygon) => spansAt(polygon, y));
+  return spans
+    .flat()
+    .filter(([x]) => !spans.some(([start, end]) => start[0] < x && x < end[0]))
+    .map(([x]): Point => [x, 0]);
+}
+
 /** Where ink starts or stops along the top, right, bottom and left edge of a piece. */
 const edgesOf = remembered((image: string) => {
   const traces = drawFigure(image).flatMap(tracesOf);
   const onTheirSide = traces.map((trace) => trace.map(([x, y]): Point => [y, x]));
-  const stops = (outlines: Point[][], level: number) =>
-    outlines
-      .flatMap((outline) => spansAt(outline, level).flat())
-      .map(([along]): Point => [along, 0]);
   return {
-    top: stops(traces, 0),
-    right: stops(onTheirSide, TILE),
-    bottom: stops(traces, TILE),
-    left: stops(onTheirSide, 0),
+    top: findInkBoundaries(traces, 0),
+    right: findInkBoundaries(onTheirSide, TILE),
+    bottom: findInkBoundaries(traces, TILE),
+    left: findInkBoundaries(onTheirSide, 0),
   };
 });
 

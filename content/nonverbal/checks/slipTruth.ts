@@ -2,7 +2,17 @@ import { TRAITS, traitOfLetter, type Trait } from '@/services/figures/nonverbal/
 import { slotsOf } from '@/services/figures/nonverbal/kits';
 import type { slips } from '@/services/wording/nonverbal/slips';
 import { readPhrase } from '@/services/wording/phrase';
-import { carries, FLIPS, linesJoin, sceneOf, see, TURNS, type Scene, type Sight } from './sight';
+import {
+  carries,
+  FLIPS,
+  linesJoin,
+  MARKER_TRAITS,
+  sceneOf,
+  see,
+  TURNS,
+  type Scene,
+  type Sight,
+} from './sight';
 
 interface Choice {
   chosen: Sight;
@@ -14,8 +24,6 @@ interface Choice {
 }
 
 type Claim = (choice: Choice, ...values: string[]) => boolean;
-
-const MARKERS = ['shade', 'dot', 'star'] as const;
 
 const partCount = (parts: number) => parts.toString(2).replace(/0/g, '').length;
 const extraParts = ({ chosen, key }: Choice) => partCount(chosen.parts & ~key.parts);
@@ -40,12 +48,23 @@ function goesOppositeWay({ chosen, key }: Choice, from: Sight): boolean {
   if (chosen.pose !== key.pose) {
     return TURNS.some((turn) => carries(turn, from, key) && carries(turn, chosen, from));
   }
-  return MARKERS.some(
+  return MARKER_TRAITS.some(
     (marker) =>
       chosen[marker] !== key[marker] &&
       (chosen[marker] + key[marker] - 2 * from[marker]) % slotsOf(key.kit).length === 0
   );
 }
+
+const isMarkerMisplaced = ({ chosen, key }: Choice, trait: Trait) =>
+  MARKER_TRAITS.includes(trait) && chosen[trait] !== key[trait];
+
+/** True if every cell outside the gap has the key's value of `trait`. */
+const isTraitConstant = ({ scene, key }: Choice, trait: Trait) =>
+  scene.rows.every((cells, row) =>
+    cells.every(
+      (cell, column) => (row === scene.row && column === scene.column) || cell[trait] === key[trait]
+    )
+  );
 
 const CLAIMS: Record<keyof typeof slips, Claim> = {
   copied: ({ chosen, beside }) => beside.some(({ image }) => image === chosen.image),
@@ -67,8 +86,12 @@ const CLAIMS: Record<keyof typeof slips, Claim> = {
     ),
   notFlipped: ({ chosen, key, beside }) =>
     beside.some((from) => reaches(TURNS, from, chosen) && !reaches(TURNS, from, key)),
-  wrongPlace: ({ chosen, key }, letter) =>
-    MARKERS.some((marker) => marker === traitOfLetter(letter) && chosen[marker] !== key[marker]),
+  wrongPlace: (choice, letter) =>
+    isMarkerMisplaced(choice, traitOfLetter(letter)) &&
+    !isTraitConstant(choice, traitOfLetter(letter)),
+  movedStaticMarker: (choice, letter) =>
+    isMarkerMisplaced(choice, traitOfLetter(letter)) &&
+    isTraitConstant(choice, traitOfLetter(letter)),
   missingPart: (choice, count) =>
     missingParts(choice) === Number(count) && extraParts(choice) === 0,
   extraPart: (choice, count) => extraParts(choice) === Number(count) && missingParts(choice) === 0,

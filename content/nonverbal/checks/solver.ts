@@ -1,6 +1,16 @@
+import { upTo } from '@/services/collections';
 import { TRAITS, type Trait } from '@/services/figures/nonverbal/figure';
 import { slotsOf } from '@/services/figures/nonverbal/kits';
-import { carries, FLIPS, linesJoin, sceneOf, TURNS, type Scene, type Sight } from './sight';
+import {
+  carries,
+  FLIPS,
+  linesJoin,
+  MARKER_TRAITS,
+  sceneOf,
+  TURNS,
+  type Scene,
+  type Sight,
+} from './sight';
 
 /** A regularity in one trait's values, read along rows or along columns. */
 type Law = (lines: number[][]) => boolean;
@@ -84,7 +94,7 @@ function lawsFor(trait: Trait, { kit }: Sight): Law[] {
   if (trait === 'size') return AMOUNT_LAWS;
   if (trait === 'count') return COUNT_LAWS;
   if (trait === 'parts') return PART_LAWS;
-  return ['shade', 'dot', 'star'].includes(trait) ? trackLaws(slotsOf(kit).length) : [];
+  return MARKER_TRAITS.includes(trait) ? trackLaws(slotsOf(kit).length) : [];
 }
 
 /** The same turns or flips lead along every line. In a lone row, a turn may also grow evenly. */
@@ -105,6 +115,20 @@ function movesAlike(lines: Sight[][]): boolean {
   );
 }
 
+const CYCLIC_TRAITS: Trait[] = ['pose', ...MARKER_TRAITS];
+
+/**
+ * One visible step does not establish a rotation, so in `A ? C D` "every second cell is D" is a
+ * competing rule. A step is visible if neither of its cells is the gap.
+ */
+function fitsAlternation(values: number[], gapIndex: number): boolean {
+  const visibleSteps = pairwise(upTo(values.length), (from, to) => [from, to]).filter(
+    (step) => !step.includes(gapIndex)
+  );
+  const alternateValues = [values[gapIndex - 2], values[gapIndex + 2]];
+  return visibleSteps.length < 2 && alternateValues.includes(values[gapIndex]);
+}
+
 function isRegular(trait: Trait, scene: Scene): boolean {
   const first = scene.rows[0]![0]!;
   if (scene.rows.every((row) => row.every((sight) => sight[trait] === first[trait]))) return true;
@@ -113,6 +137,8 @@ function isRegular(trait: Trait, scene: Scene): boolean {
   const grid = scene.rows.map((row) => row.map((sight) => sight[trait]));
   if (repeats(grid, scene)) return true;
   if (scene.isPanel) return false;
+  const isCyclicRow = grid.length === 1 && CYCLIC_TRAITS.includes(trait);
+  if (isCyclicRow && fitsAlternation(grid[0]!, scene.column)) return true;
   if (trait === 'pose' && bothWays(scene.rows).some(movesAlike)) return true;
   const laws = [sameInAnyOrder, readsTheSameBackward, ...lawsFor(trait, first)];
   return bothWays(grid).some((lines) => laws.some((law) => law(lines)));

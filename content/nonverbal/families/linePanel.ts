@@ -24,7 +24,7 @@ function bursting(name: (typeof BURSTS)[number], load: number): Puzzle {
 export const linePanelFamily = familyOf({
   name: 'line-panel',
   skill: 'pattern:piece',
-  daily: { K: 3, 1: 4, 2: 3, 3: 3 },
+  daily: { K: 3, 1: 4, 2: 3 },
   formSlots: { K: [3, 4], 1: [2, 4], 2: [1, 2] },
   puzzles: {
     pipes: piped([0, 1], 3),

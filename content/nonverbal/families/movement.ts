@@ -1,9 +1,16 @@
 import { slotsOf } from '@/services/figures/nonverbal/kits';
 import { familyOf } from '../maker/family';
-import { downward, fixedGap, ROW_OF_4, ROW_OF_5, THREE_BY_THREE, TWO_ROWS } from '../maker/layouts';
+import {
+  downward,
+  fixedGap,
+  MOTION_ROW_OF_4,
+  ROW_OF_5,
+  THREE_BY_THREE,
+  TWO_ROWS,
+} from '../maker/layouts';
 import type { Layout, Puzzle } from '../maker/types';
-import { fixed, steady } from '../rules/arrangements';
-import { moving, type Marker, type Pace } from '../rules/motions';
+import { fixed } from '../rules/arrangements';
+import { createStaticMarkerRule, moving, type Marker, type Pace } from '../rules/motions';
 import { kits } from '../rules/pools';
 
 type Track = 'window' | 'necklace' | 'wheel' | 'border';
@@ -21,7 +28,7 @@ function onTrack(track: Track, layout: Layout, paces: Partial<Record<Marker, Pac
 
 /** Adds a marker that stays where it is. */
 function past(marker: Marker, puzzle: Puzzle): Puzzle {
-  return { ...puzzle, rules: [...puzzle.rules, steady({ trait: marker, values: [1, 2, 3, 4] })] };
+  return { ...puzzle, rules: [...puzzle.rules, createStaticMarkerRule(marker, [1, 2, 3, 4])] };
 }
 
 const [ONE, TWO, THREE] = [{ by: 1 }, { by: 2 }, { by: 3 }];
@@ -38,15 +45,15 @@ export const movementFamily = familyOf({
     5: [3, 4, 5, 5, 5],
   },
   puzzles: {
-    'corners-row': past('shade', onTrack('window', ROW_OF_4, { star: ONE })),
-    'wheel-row': onTrack('wheel', ROW_OF_4, { shade: ONE }),
+    'corners-row': past('shade', onTrack('window', MOTION_ROW_OF_4, { star: ONE })),
+    'wheel-row': onTrack('wheel', ROW_OF_5, { shade: ONE }),
     'border-row': onTrack('border', ROW_OF_5, { dot: ONE }),
-    'skipping-row': onTrack('border', ROW_OF_4, { star: TWO }),
+    'skipping-row': onTrack('border', MOTION_ROW_OF_4, { star: TWO }),
     'necklace-rows': onTrack('necklace', TWO_ROWS, { shade: ONE }),
     'corners-grid': past('star', onTrack('window', THREE_BY_THREE, { shade: ONE })),
     'wheel-columns': onTrack('wheel', downward(THREE_BY_THREE), { dot: ONE }),
     'skipping-grid': onTrack('border', THREE_BY_THREE, { shade: TWO }),
-    'two-in-corners-row': onTrack('window', ROW_OF_4, { shade: ONE, dot: ONE }),
+    'two-in-corners-row': onTrack('window', MOTION_ROW_OF_4, { shade: ONE, dot: ONE }),
     'two-on-wheel-row': onTrack('wheel', ROW_OF_5, { shade: ONE, star: ONE }),
     'two-speeds-row': { ...onTrack('border', ROW_OF_5, { dot: ONE, star: TWO }), from: '3' },
     'long-leaps-row': { ...onTrack('border', ROW_OF_5, { shade: THREE, star: ONE }), from: '4' },

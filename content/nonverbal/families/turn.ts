@@ -2,7 +2,7 @@ import { familyOf } from '../maker/family';
 import {
   downward,
   fixedGap,
-  ROW_OF_4,
+  MOTION_ROW_OF_4,
   ROW_OF_5,
   THREE_BY_THREE,
   THREE_PAIRS,
@@ -22,6 +22,7 @@ import { turning } from '../rules/motions';
 import {
   BIG,
   BOLD_FILL,
+  COUNTABLE_POINTERS,
   counts,
   FLAT_FILL,
   LOPSIDED,
@@ -49,7 +50,10 @@ export const turnFamily = familyOf({
     5: [1, 2, 3, 4],
   },
   puzzles: {
-    'quarter-row': { layout: ROW_OF_4, rules: [turning(), steady(FLAT_FILL), fixed(POINTERS)] },
+    'quarter-row': {
+      layout: MOTION_ROW_OF_4,
+      rules: [turning(), steady(FLAT_FILL), fixed(POINTERS)],
+    },
     'quarter-pair': {
       layout: TWO_BY_TWO,
       rules: [turning(), perLine(POINTERS), fixed(PAINT)],
@@ -114,7 +118,13 @@ export const turnFamily = familyOf({
     },
     'turn-and-count': {
       layout: THREE_BY_THREE,
-      rules: [STAGGERED, stepping(counts(1, 4)), perLine(SHARP_POINTERS), fixed(BIG), fixed(SOLID)],
+      rules: [
+        STAGGERED,
+        stepping(counts(1, 4)),
+        perLine(COUNTABLE_POINTERS),
+        fixed(BIG),
+        fixed(SOLID),
+      ],
     },
     'turn-mixed-fills': {
       layout: THREE_BY_THREE,

@@ -26,6 +26,9 @@ export const PANEL: Layout = {
 /** For rules that cannot be worked backward, or that need all four neighbours. */
 export const fixedGap = (layout: Layout): Layout => ({ ...layout, hardGaps: [] });
 
+/** For turns and moves. An interior gap would leave only one step visible. */
+export const MOTION_ROW_OF_4 = fixedGap(ROW_OF_4);
+
 /** The same layout on its side, so that its rules run down columns. */
 export function downward(layout: Layout): Layout {
   const [count, length] = [layout.lines.length, layout.lines[0]!.length];

@@ -78,8 +78,8 @@ function condensed(phrases: string[]): string[] {
   return [...phrases.filter((phrase) => !isOneOfEach(phrase)), say('noRepeats', ...letters)];
 }
 
-/** Several rules are all told of the gap's own shape, which is named once. */
-function toldTogether({ board, figures, strands }: Stem): string[] {
+/** The explanation's rule phrases. Their subject is the gap's own shape, which is named once. */
+function getRulePhrases({ board, figures, strands }: Stem): string[] {
   const subject = subjectOf(board.lines[board.line]!.map((cell) => figures[cell]!));
   const taught = strands.filter(({ load }) => load > 0);
   const namesSubject = (strand?: Strand) => strand?.tell(subject) !== strand?.tell('');
@@ -114,11 +114,11 @@ export function lessonFor(
   const described = answerPhrase(key, options, board);
   const pointed = say('fits', key.kind === 'shape' && key.count < 2 ? key.shape : 0);
   const answer = fitsIn(ROOM.step, [described]) ? described : pointed;
-  const told = lone ? [lone.say] : toldTogether(stem);
+  const rulePhrases = getRulePhrases(stem);
   const explanation =
     [described, pointed]
-      .map((ending) => [...told, ending])
-      .find((phrases) => fitsIn(ROOM.explanation, phrases)) ?? told;
+      .map((ending) => [...rulePhrases, ending])
+      .find((phrases) => fitsIn(ROOM.explanation, phrases)) ?? rulePhrases;
   return {
     prompt: PROMPTS[board.stem],
     explanation: { en: spoken(explanation, 'en'), es: spoken(explanation, 'es') },

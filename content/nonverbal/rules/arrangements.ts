@@ -116,7 +116,8 @@ export const repeating = (pool: TraitPool, ...units: string[]) =>
 function changePhrase(trait: Trait, subject: string, way: string, order: number[]): string {
   const letter = TRAIT_LETTERS[trait];
   const [from = 0, to = 0] = order;
-  if (order.length > 2 || trait === 'count') return say('ordered', way, letter, ...order);
+  if (order.length > 2) return say('ordered', way, letter, ...order);
+  if (trait === 'count') return say('countChanges', way, from, to);
   if (trait === 'fill' || trait === 'size') return say('goesFrom', subject, letter, from, to);
   if (from && to) return say('becomes', letter, from, to);
   return say(to ? 'gains' : 'loses', subject, letter, from + to);

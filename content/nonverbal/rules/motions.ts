@@ -6,6 +6,7 @@ import type { Dice } from '@/services/random';
 import { overBoard } from '../maker/layouts';
 import { blame, eachStep, say } from '../maker/phrases';
 import type { Board, Rule } from '../maker/types';
+import { steady } from './arrangements';
 import { HEADING } from './pools';
 
 export interface Pace {
@@ -98,6 +99,13 @@ export function mirroring(axis: FlipAxis, { staggered = false, tipped = false } 
 }
 
 export type Marker = 'shade' | 'dot' | 'star';
+
+/** A marker that has the same position, one of `positions`, in every cell. */
+export function createStaticMarkerRule(trait: Marker, positions: number[]): Rule {
+  const rule = steady({ trait, values: positions });
+  const slip = () => blame('movedStaticMarker', TRAIT_LETTERS[trait]);
+  return { ...rule, fit: (...parameters) => ({ ...rule.fit(...parameters), slip }) };
+}
 
 /** A marker goes round a track whose places are numbered clockwise from 1. */
 export function moving(trait: Marker, places: number, pace: Pace): Rule {

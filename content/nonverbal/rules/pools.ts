@@ -43,8 +43,10 @@ export const PLAIN = shapes(
 /** Wide enough to hold another shape. */
 export const ROOMY = shapes('circle', 'square', 'hexagon', 'house', 'flower');
 export const POINTERS = shapes('arrow', 'fish', 'rocket', 'tree', 'mushroom');
-/** Their heading is plain even when they are small or slanted. */
+/** Their heading is plain even at medium size or slanted. */
 export const SHARP_POINTERS = shapes('arrow', 'fish', 'rocket');
+/** For several copies in one tile. At that size a rocket's nose and tail look alike. */
+export const COUNTABLE_POINTERS = shapes('arrow', 'fish', 'tree');
 /** No boot: on its side, it looks like a pistol. */
 export const LOPSIDED = shapes('flag', 'mitten', 'key', 'boat', 'duck', 'chair', 'note', 'hook');
 

@@ -14,7 +14,6 @@ import {
   pointsFrom,
   polar,
   reversed,
-  spiked,
   turned,
   type Polygon,
 } from './geometry';
@@ -34,7 +33,9 @@ function ribbon(points: number, heightAt: (at: number) => number): Polygon {
   return [...placed(spine, [0, -4.5]), ...reversed(placed(spine, [0, 4.5]))];
 }
 
-const strung = (bead: Polygon) => upTo(4).map((at) => placed(bead, [at * 25 - 37.5, 0]));
+const createBeads = (xOffsets: number[]) => xOffsets.map((x) => placed(disc(8), [x, 0]));
+const INNER_BEADS = createBeads([-12.5, 12.5]);
+const OUTER_BEADS = createBeads([-37.5, 37.5]);
 
 const BAND_POLYGONS = {
   thin: [oblong(HALF, 3)],
@@ -42,20 +43,27 @@ const BAND_POLYGONS = {
   thick: [oblong(HALF, 13)],
   wavy: [ribbon(24, (at) => 10 * Math.cos((at * Math.PI) / 12))],
   zigzag: [ribbon(8, (at) => (at % 2 ? -7 : 7))],
-  beaded: strung(disc(8)),
+  beaded: [...INNER_BEADS, ...OUTER_BEADS],
 };
 export const BANDS = namesOf(BAND_POLYGONS);
+
+/** Omits the inner beads if `isCenterOccluded`, since partly hidden beads look like artifacts. */
+function getBandPolygons(band: number, isCenterOccluded: boolean): Polygon[] {
+  if (!band) return [];
+  const name = entryFor(BANDS, band);
+  return name === 'beaded' && isCenterOccluded ? OUTER_BEADS : BAND_POLYGONS[name];
+}
 
 export function drawWeave(traits: Traits): PathShape[] {
   const { across, down, shape } = traits;
   const offsets = shape || (across && down) ? [0] : [-HALF / 2, HALF / 2];
-  const bands = (band: number, degrees: number) =>
-    (band ? BAND_POLYGONS[entryFor(BANDS, band)] : []).flatMap((polygon) =>
-      offsets.map((y) => turned(placed(polygon, [0, y]), degrees))
-    );
+  const positionBand = (polygons: Polygon[], degrees: number) =>
+    polygons.flatMap((polygon) => offsets.map((y) => turned(placed(polygon, [0, y]), degrees)));
+  const verticalBand = getBandPolygons(down, shape > 0 || across > 0);
+  const horizontalBand = getBandPolygons(across, shape > 0);
   return [
-    flooded(bands(down, 90), across ? palette.outline : INK),
-    flooded(bands(across, 0), INK),
+    flooded(positionBand(verticalBand, 90), across ? palette.outline : INK),
+    flooded(positionBand(horizontalBand, 0), INK),
     ...(shape ? stamp(traits, 23) : []),
   ];
 }
@@ -96,13 +104,29 @@ export function drawPipes({ pipes }: Traits): PathShape[] {
   return [flooded(arms, INK), outlined([disc(18)], palette.sunny)];
 }
 
-/** Outlines wound in turn one way and the other, so that every second band between them is filled. */
-const ripples = (unit: Polygon) =>
-  upTo(26).map((at) => placed(at % 2 ? reversed(unit) : unit, MIDDLE, (at + 0.7) * 22));
+export const RING_WIDTH = 22;
+const RING_COUNT = 13;
+const SEGMENT_DEGREES = 3.75;
+
+/** Extends one segment past 90 degrees, so that adjacent quadrants overlap without a seam. */
+const createQuadrantArc = (radius: number) =>
+  upTo(90 / SEGMENT_DEGREES + 2).map((index) => polar(radius, index * SEGMENT_DEGREES));
+
+/**
+ * A ring as four quadrants. Clipping a whole ring to a tile leaves zero-width edges along the
+ * tile boundary, which antialiasing renders as hairlines. Clipping a quadrant does not.
+ */
+function createRingQuadrants(ringIndex: number): Polygon[] {
+  const innerRadius = (2 * ringIndex + 0.7) * RING_WIDTH;
+  const quadrant = [
+    ...createQuadrantArc(innerRadius + RING_WIDTH),
+    ...reversed(createQuadrantArc(innerRadius)),
+  ];
+  return [0, 90, 180, 270].map((degrees) => turned(quadrant, degrees));
+}
 
 const BURST_POLYGONS = {
-  circle: () => ripples(spiked(96, 1)),
-
+  circle: () => upTo(RING_COUNT).flatMap(createRingQuadrants),
   ray: () => upTo(12).map((at) => [MIDDLE, polar(600, at * 30 - 7), polar(600, at * 30 + 7)]),
 };
 export const BURSTS = namesOf(BURST_POLYGONS);
@@ -122,9 +146,5 @@ export function drawBurst({ burst, spot }: Traits): PathShape[] {
   const pieces = BURST_POLYGONS[entryFor(BURSTS, burst)]()
     .map((polygon) => cutToSquare(placed(polygon, [-right * TILE, -below * TILE]), HALF + BLEED))
     .filter(({ length }) => length > 2);
-  // Outlines that enclose the whole tile cancel in pairs.
-  const isWhole = (piece: Polygon) =>
-    piece.flat().every((value) => Math.abs(value) > HALF + BLEED - 0.01);
-  const whole = pieces.filter(isWhole).length;
-  return [{ d: areasPath(pieces.slice(0, pieces.length - whole + (whole % 2))), fill: INK }];
+  return [{ d: areasPath(pieces), fill: INK }];
 }

@@ -30,6 +30,18 @@ const ARRANGEMENTS = [
   '-31,-19 0,-19 31,-19 -31,19 0,19 31,19',
 ].map(pointsFrom);
 
+/** Wider spacing by count, so that one pointer's tip stays clear of the next one's tail. */
+const POINTER_ARRANGEMENTS: Partial<Record<number, Polygon>> = {
+  2: pointsFrom('-25,0 25,0'),
+  3: pointsFrom('0,-25 -25,25 25,25'),
+};
+
+function getArrangement({ shape, count }: Traits): Polygon {
+  const arrangement = entryFor(ARRANGEMENTS, count || 1);
+  if (outlineOf(shape).build !== 'pointer') return arrangement;
+  return POINTER_ARRANGEMENTS[count] ?? arrangement;
+}
+
 const copies = (polygon: Polygon, centres: string) =>
   pointsFrom(centres).map((centre) => placed(polygon, centre));
 
@@ -100,11 +112,11 @@ function radiusOf({ size, count, trim }: Traits): number {
 }
 
 export function drawShape(traits: Traits): PathShape[] {
-  const { fill, count, inner, trim } = traits;
+  const { fill, inner, trim } = traits;
   const radius = radiusOf(traits);
   return [
     ...(trim ? [TRIM_SHAPES[entryFor(TRIMS, trim)]] : []),
-    ...stamp(traits, radius, entryFor(ARRANGEMENTS, count || 1)),
+    ...stamp(traits, radius, getArrangement(traits)),
     ...(inner ? stamp({ shape: inner, fill: fill ? 0 : SOLID, pose: 0 }, radius * 0.47) : []),
   ];
 }

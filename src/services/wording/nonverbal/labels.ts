@@ -136,7 +136,10 @@ const pipes: Labeller = (traits, language) => {
       ? [located(counted(sides.length, pipe, language), sides, language)]
       : [];
   });
-  return kinds.join(', ') || (language === 'es' ? 'sin tubos' : 'no pipes');
+  return (
+    kinds.join(language === 'es' ? ', y ' : ', and ') ||
+    (language === 'es' ? 'sin tubos' : 'no pipes')
+  );
 };
 
 const burst: Labeller = (traits, language) => {
@@ -144,7 +147,7 @@ const burst: Labeller = (traits, language) => {
   const place = placeName(readSpot(traits.spot), language);
   return language === 'es'
     ? `la parte de ${whole} que va ${place}`
-    : `the ${place} part of ${whole}`;
+    : `the part of ${whole} at the ${place}`;
 };
 
 const LABELLERS: Record<FigureKind, Labeller> = { shape, parts, track, weave, quilt, pipes, burst };

@@ -95,7 +95,7 @@ export const TOPICS: Record<Trait, Noun> = {
   inner: el('center', 'centro'),
   trim: el('decoration', 'adorno'),
   kit: el('board', 'tablero'),
-  parts: el('set of parts/sets of parts', 'grupo de partes/grupos de partes'),
+  parts: la('placement', 'ubicación/ubicaciones'),
   shade: SHADED_PART,
   dot: THINGS.dot,
   star: THINGS.star,

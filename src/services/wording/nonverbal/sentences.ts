@@ -56,9 +56,11 @@ const patterns = {
   kept: worded((language, way, letter, value) => {
     const things = thingOf(letter, value).many[language] + whereAdded(letter, language);
     const line = lineName(way, language);
+    // Unqualified, the bands of a row would be understood as the horizontal ones.
+    const isVerticalInRow = way === 'r' && traitOfLetter(letter) === 'down';
     return {
-      en: `The ${line} with the gap has ${things}.`,
-      es: `La ${line} incompleta lleva ${things}.`,
+      en: `The ${line} with the gap has ${things}${isVerticalInRow ? ' going down' : ''}.`,
+      es: `La ${line} incompleta lleva ${things}${isVerticalInRow ? ' verticales' : ''}.`,
     };
   }),
   tiled: fixedText(
@@ -106,6 +108,10 @@ const changes = {
     const name = subjectName(subject, language);
     return { en: `${name} loses ${part}.`, es: `${name} pierde ${part}.` };
   }),
+  countChanges: worded((language, way, from, to) => ({
+    en: `In each ${lineName(way, language)}, the amount goes from ${from} to ${to}.`,
+    es: `En cada ${lineName(way, language)}, la cantidad pasa de ${from} a ${to}.`,
+  })),
   ordered: worded((language, way, letter, ...values) => {
     const topics = definitePlural(topicOf(letter), language);
     const [line, order] = [lineName(way, language), wordsFor(letter, values, language).join(', ')];

@@ -134,6 +134,14 @@ export const slips = {
     'Miscounts the steps that something moves.',
     'Cuenta mal los pasos de un movimiento.'
   ),
+  movedStaticMarker: slip(
+    worded((language, letter) => ({
+      en: `${definite(topicOf(letter), language)} should stay in the same place.`,
+      es: `${definite(topicOf(letter), language)} debe quedarse en el mismo lugar.`,
+    })),
+    'Moves something that should stay still.',
+    'Mueve algo que debía quedarse en su lugar.'
+  ),
   missingPart: slip(
     worded((language, count, kit, shape) => {
       const parts = counted(Number(count), pieceNoun(Number(kit), Number(shape)), language);
