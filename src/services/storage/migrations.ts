@@ -76,6 +76,8 @@ export const MIGRATIONS = [
     marked INTEGER NOT NULL DEFAULT 0,
     shown INTEGER NOT NULL,
     answeredAt TEXT,
+    -- Non-null only if a bank update revised the question after servedQuestions stored its id.
+    revisedBody TEXT,
     PRIMARY KEY (sessionId, itemOrder)
   ) WITHOUT ROWID;
   CREATE INDEX itemsByQuestion ON sessionItems (questionId);

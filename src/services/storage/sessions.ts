@@ -1,6 +1,6 @@
 import type { Sql } from '@/device/database';
 import type { Question } from '../bank/question';
-import { FORM_LENGTH, type Area } from '../bank/vocabulary';
+import type { Area } from '../bank/vocabulary';
 import type { Session, SessionItem } from '../session/types';
 import { recordSeen } from './areaHistory';
 import { recordMistakes } from './mistakes';
@@ -33,9 +33,10 @@ export async function insertSession(sql: Sql, session: Session) {
   // A try is the first unless this learner has answered the question, or had it marked, before.
   await sql.run(
     `INSERT INTO sessionItems
-       (sessionId, itemOrder, questionId, area, skill, difficulty, shown, firstTry)
+       (sessionId, itemOrder, questionId, area, skill, difficulty, shown, revisedBody, firstTry)
      SELECT ?, key, value ->> 'id', value ->> 'area', value ->> 'skill', value ->> 'difficulty',
        key = 0,
+       nullif(value, (SELECT body FROM servedQuestions WHERE servedQuestions.id = value ->> 'id')),
        NOT EXISTS (
          SELECT 1 FROM sessionItems CROSS JOIN sessions ON sessions.id = sessionId
          WHERE questionId = value ->> 'id' AND profileId = ?
@@ -66,23 +67,14 @@ export async function saveProgress(sql: Sql, before: Session, after: Session, no
   if (justCompleted) await recordTallies(sql, after);
 }
 
-type ItemRow = Row<Omit<SessionItem, 'question'>> & { body: string; skill: string };
-
-/**
- * `body` is the copy from the first time that the question was served. A later bank can give the
- * same id another skill or form position, so those two come from this session's own row.
- */
-function parseQuestion({ body, skill, order }: ItemRow, { type }: SessionRow): Question {
-  const question = JSON.parse(body) as Question;
-  const formPosition = type === 'rehearsal' ? (order % FORM_LENGTH) + 1 : question.formPosition;
-  return { ...question, skill, formPosition };
-}
+type ItemRow = Row<Omit<SessionItem, 'question'>> & { body: string };
 
 export async function readSession(sql: Sql, id: string): Promise<Session | null> {
   const [row] = await sql.all<SessionRow>('SELECT * FROM sessions WHERE id = ?', [id]);
   if (!row) return null;
   const items = await sql.all<ItemRow>(
-    `SELECT itemOrder AS "order", selectedOptionId, correct, marked, shown, answeredAt, skill, body
+    `SELECT itemOrder AS "order", selectedOptionId, correct, marked, shown, answeredAt,
+       coalesce(revisedBody, body) AS body
      FROM sessionItems JOIN servedQuestions ON servedQuestions.id = questionId
      WHERE sessionId = ? ORDER BY itemOrder`,
     [id]
@@ -91,7 +83,7 @@ export async function readSession(sql: Sql, id: string): Promise<Session | null>
     ...headOf(row),
     items: items.map((item) => ({
       order: item.order,
-      question: parseQuestion(item, row),
+      question: JSON.parse(item.body) as Question,
       selectedOptionId: item.selectedOptionId,
       correct: item.correct === null ? null : !!item.correct,
       marked: !!item.marked,
