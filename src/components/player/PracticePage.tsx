@@ -1,15 +1,14 @@
-import { memo, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { useReadsAloud } from '@/hooks/useLearner';
 import { useLesson } from '@/hooks/useLesson';
 import { usePageTurn } from '@/hooks/usePageTurn';
 import { usePlayedItem } from '@/hooks/usePlayedItem';
-import { usePonderooStore } from '@/hooks/usePonderoo';
 import { useReadAloud, useVoice } from '@/hooks/useVoice';
 import { promptOf } from '@/services/bank/question';
 import { isAnswered } from '@/services/session/reading';
 import { wordSentence } from '@/services/wording';
 import { QuestionBoard } from '../figures';
+import { AnswerFeedback } from './AnswerFeedback';
 import { HintPanel } from './HintPanel';
 import { LessonPanel } from './LessonPanel';
 import { BAR, usePageMetrics } from './metrics';
@@ -17,7 +16,6 @@ import { PageFrame } from './PageFrame';
 import { PromptRow } from './PromptRow';
 
 export const PracticePage = memo(function PracticePage({ order }: { order: number }) {
-  const store = usePonderooStore();
   const { item, inView, language, choose, setLanguage } = usePlayedItem(order);
   const { question, selectedOptionId } = item;
   const metrics = usePageMetrics(question, BAR.top, true);
@@ -33,16 +31,6 @@ export const PracticePage = memo(function PracticePage({ order }: { order: numbe
   // The mark is drawn at once; the lesson follows a frame later.
   const teaching = useDeferredValue(answered) && answered;
 
-  const giveFeedback = useEffectEvent(() => {
-    const { device, settings } = store.getState();
-    if (settings.haptics) device.vibrate(item.correct ? 'right' : 'wrong').catch(() => {});
-    AccessibilityInfo.announceForAccessibility(lesson.verdict ?? '');
-    if (readsAloud) lesson.readAloud();
-  });
-  useEffect(() => {
-    if (answered && !answeredEarlier) giveFeedback();
-  }, [answered, answeredEarlier]);
-
   const { showStep } = lesson;
   useEffect(() => (inView ? () => showStep(null) : undefined), [inView, showStep]);
   useReadAloud(inView && !answered ? promptOf(question, language) : null, language);
@@ -53,32 +41,35 @@ export const PracticePage = memo(function PracticePage({ order }: { order: numbe
   }
 
   return (
-    <PageFrame
-      questionId={question.id}
-      metrics={metrics}
-      prompt={<PromptRow question={question} language={language} onLanguage={setLanguage} />}
-      board={
-        <QuestionBoard
-          question={question}
-          room={metrics.room}
-          language={language}
-          chosenId={selectedOptionId}
-          revealed={answered}
-          show={teaching ? lesson.show : hinted ? question.hint.show : null}
-          onChoose={answered ? undefined : choose}
-        />
-      }
-      panel={
-        teaching ? (
-          <LessonPanel
-            lesson={lesson}
-            wide={metrics.room.beside}
-            onNext={() => turnTo(order + 1)}
+    <>
+      {answered && !answeredEarlier && <AnswerFeedback correct={!!item.correct} lesson={lesson} />}
+      <PageFrame
+        questionId={question.id}
+        metrics={metrics}
+        prompt={<PromptRow question={question} language={language} onLanguage={setLanguage} />}
+        board={
+          <QuestionBoard
+            question={question}
+            room={metrics.room}
+            language={language}
+            chosenId={selectedOptionId}
+            revealed={answered}
+            show={teaching ? lesson.show : hinted ? question.hint.show : null}
+            onChoose={answered ? undefined : choose}
           />
-        ) : (
-          <HintPanel hint={hinted ? hint : null} onAsk={askForHint} />
-        )
-      }
-    />
+        }
+        panel={
+          teaching ? (
+            <LessonPanel
+              lesson={lesson}
+              wide={metrics.room.beside}
+              onNext={() => turnTo(order + 1)}
+            />
+          ) : (
+            <HintPanel hint={hinted ? hint : null} onAsk={askForHint} />
+          )
+        }
+      />
+    </>
   );
 });
