@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { SpeechOutcome } from '@/services/narration';
 import { pause } from '@/services/waiting';
+import { usePonderoo } from './usePonderoo';
 
 /** A step stays at least this long, so that its motion ends and it can be followed in silence. */
 const SHORTEST_STEP_MS = 2000;
@@ -13,6 +14,7 @@ export interface Beat {
 
 /** Which step of a walk-through is showing, whether chosen by hand or played along with a voice. */
 export function useWalkThrough() {
+  const narrator = usePonderoo((state) => state.narrator);
   const [step, setStep] = useState<number | null>(null);
   const latestRun = useRef<object | null>(null);
 
@@ -27,15 +29,19 @@ export function useWalkThrough() {
       const run = (latestRun.current = {});
       for (const beat of beats) {
         setStep(beat.step);
+        const speech = speak(beat.text);
+        const generation = narrator.getGeneration();
         const [outcome] = await Promise.all([
-          speak(beat.text),
+          speech,
           beat.step !== null && pause(SHORTEST_STEP_MS),
         ]);
-        if (outcome === 'interrupted' || latestRun.current !== run) return false;
+        // `outcome` misses an interruption that comes after the speech ends but within the pause.
+        const interrupted = outcome === 'interrupted' || narrator.getGeneration() !== generation;
+        if (interrupted || latestRun.current !== run) return false;
       }
       return true;
     },
-    []
+    [narrator]
   );
 
   useEffect(

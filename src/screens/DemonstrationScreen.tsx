@@ -20,7 +20,7 @@ export function DemonstrationScreen({ navigation, route }: ScreenProps<'Demonstr
   const upcoming = usePonderoo(({ session }) => session?.items) ?? [];
   const [{ watched, replays }, setProgress] = useState({ watched: 0, replays: 0 });
 
-  const ended = watched === areas.length;
+  const ended = watched >= areas.length;
   const area = areas[Math.min(watched, areas.length - 1)]!;
   const leave = () => (beforeSession ? navigation.replace('Player') : navigation.goBack());
 

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useReadsAloud } from '@/hooks/useLearner';
+import { usePonderoo } from '@/hooks/usePonderoo';
 import { useLanguage, useStrings } from '@/hooks/useStrings';
 import { useVoice } from '@/hooks/useVoice';
 import { useWalkThrough } from '@/hooks/useWalkThrough';
@@ -18,6 +19,7 @@ export function DemonstrationPage({ question, onEnd }: { question: Question; onE
   const { step, play } = useWalkThrough();
   const { say } = useVoice();
   const readsAloud = useReadsAloud();
+  const inForeground = usePonderoo((state) => state.inForeground);
   // The hand hangs below the options, so it is given a bar's worth of room.
   const metrics = usePageMetrics(question, BAR.top + BAR.strip + BAR.bottom, false);
 
@@ -36,7 +38,10 @@ export function DemonstrationPage({ question, onEnd }: { question: Question; onE
     const beats = scenes.map(({ text }, at) => ({ text, step: at }));
     if (await play(beats, async (text) => (readsAloud ? say(text) : 'spoken'))) onEnd();
   });
-  useEffect(() => void start(), []);
+  // The background interrupts playback, so it restarts on each return to the foreground.
+  useEffect(() => {
+    if (inForeground) void start();
+  }, [inForeground]);
 
   return (
     <PageFrame

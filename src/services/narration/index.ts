@@ -25,6 +25,7 @@ export type SpeechOutcome = 'spoken' | 'interrupted' | 'noVoice';
 export function createNarrator(engine: SpeechEngine) {
   const chosen: Partial<Record<Language, Voice>> = {};
   let interrupt: (() => void) | null = null;
+  let generation = 0;
 
   async function askForVoice(language: Language) {
     const voices = await within(VOICE_LIST_WAIT_MS, engine.voices()).catch(() => undefined);
@@ -38,6 +39,7 @@ export function createNarrator(engine: SpeechEngine) {
       (await pause(SECOND_ASK_MS).then(() => askForVoice(language))));
 
   function stop() {
+    generation++;
     if (!interrupt) return;
     interrupt();
     interrupt = null;
@@ -64,7 +66,10 @@ export function createNarrator(engine: SpeechEngine) {
     });
   }
 
-  return { say, stop };
+  /** Increments on every `say` and `stop`, so a caller can detect one between its own utterances. */
+  const getGeneration = () => generation;
+
+  return { say, stop, getGeneration };
 }
 
 export type Narrator = ReturnType<typeof createNarrator>;
