@@ -1,5 +1,4 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 import { TouchableRipple } from 'react-native-paper';
@@ -15,7 +14,8 @@ const SIZE = 56;
 
 export function Countdown({ area }: { area: Area }) {
   const strings = useStrings(playerStrings);
-  const [hidden, setHidden] = useState(false);
+  const hidden = usePonderoo((state) => state.hiddenCountdownSessionId === state.session!.id);
+  const setHidden = usePonderoo((state) => state.setCountdownHidden);
   const duration = usePonderoo(({ session }) => batterySeconds(session!.grade));
   const seconds = usePonderoo(
     ({ session, unspentSeconds }) => session!.remainingSeconds! - unspentSeconds

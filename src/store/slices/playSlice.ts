@@ -23,6 +23,9 @@ export interface PlaySlice {
   savedSession: Session | null;
   /** Whole seconds that have run since the session last took them in. */
   unspentSeconds: number;
+  /** The session whose countdown is hidden. It is store state so that it outlasts a Break. */
+  hiddenCountdownSessionId: string | null;
+  setCountdownHidden(hidden: boolean): void;
   /** Abandons any open session and starts one. Gives the areas that are new to the learner. */
   beginSession(learner: Learner, request: SessionRequest): Promise<{ newAreas: Area[] } | null>;
   resumeSession(session: Session): void;
@@ -73,6 +76,9 @@ export const playSlice: Slice<PlaySlice, StorageSlice & BankSlice> = (set, get) 
     session: null,
     savedSession: null,
     unspentSeconds: 0,
+    hiddenCountdownSessionId: null,
+    setCountdownHidden: (hidden) =>
+      set({ hiddenCountdownSessionId: hidden ? get().session!.id : null }),
     send: apply,
 
     async beginSession(learner, request) {
