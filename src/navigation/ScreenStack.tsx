@@ -58,7 +58,7 @@ export function ScreenStack() {
       store.subscribe(({ parentAdmitted, learners, learnerId }, before) => {
         if (parentAdmitted === before.parentAdmitted && learners === before.learners) return;
         const hasLearner = learners.some(({ id }) => id === learnerId);
-        const state = container.getRootState();
+        const state = container.current?.getRootState();
         if (!state) return;
         const kept = state.routes.filter((route) =>
           isForParents(route) ? parentAdmitted : hasLearner || route.name !== 'Home'
