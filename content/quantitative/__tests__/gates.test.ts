@@ -1,4 +1,5 @@
 import { quantitativeSlips } from '@/services/wording/quantitative/slips';
+import { getFingerprints } from '../gates/duplicates';
 import { rangeFaults } from '../gates/range';
 import { isSlipTrue } from '../gates/slipTruth';
 import { numeral, withNumerals } from './figures';
@@ -30,6 +31,32 @@ describe('the number range', () => {
   });
 });
 
+describe('duplicate detection', () => {
+  function shareFingerprint([firstStem, firstAnswer], [secondStem, secondAnswer]) {
+    const first = getFingerprints('3', withNumerals(firstStem), firstAnswer);
+    const second = getFingerprints('3', withNumerals(secondStem), secondAnswer);
+    return first.some((fingerprint) => second.includes(fingerprint));
+  }
+
+  test('matches the same series with another gap', () => {
+    expect(shareFingerprint(['train|1|3|?|27|81', 9], ['flags|1|3|9|?|81', 27])).toBe(true);
+  });
+
+  test('matches the same gap in a longer series', () => {
+    expect(shareFingerprint(['flags|?|40|20|10', 80], ['flags|?|40|20|10|5', 80])).toBe(true);
+  });
+
+  test('accepts overlapping series with different gaps', () => {
+    expect(shareFingerprint(['flags|?|40|20|10', 80], ['flags|40|20|10|?', 5])).toBe(false);
+  });
+
+  test('accepts a pictured series with another gap', () => {
+    expect(
+      shareFingerprint(['boxes|dots:1|dots:2|dots:3|?', 4], ['boxes|dots:1|?|dots:3|dots:4', 2])
+    ).toBe(false);
+  });
+});
+
 /** A slip, a stem and its key, an option that the slip is true of, and one that it is not. */
 const SLIPS = [
   ['offByOne|+', 'boxes|3|6|9|?', 12, 13, 11],
@@ -47,6 +74,7 @@ const SLIPS = [
   ['otherSeries', 'boxes|1|20|2|30|3|40|4|?', 50, 5, 60],
   ['leftOut|2', 'scales|7 8=2 ?', 13, 15, 14],
   ['failsCheck|7+4=11|9', 'bond|4|?|9', 5, 7, 8],
+  ['failsReverseCheck|20÷2=10|12', 'boxes|3|6|12|?', 24, 20, 22],
   ['countedOnce', 'bricks|?|_|_|2|3|4', 12, 9, 10],
   ['notShared|2|circle', 'scales|circle circle 3=11|circle', 4, 8, 11],
   ['otherShape|circle', 'scales|circle circle=6|circle triangle=8|triangle', 5, 3, 6],

@@ -7,7 +7,7 @@ import { wordSentence, wordSlip } from '@/services/wording';
 import { quantitativeSkills } from '@/services/wording/quantitative/skills';
 import { readShipped } from '../../engine/files';
 import { moved } from '../kit/moves';
-import { amountIn } from '../solver/read';
+import { amountIn, filledWith, numbersIn, sightOf } from '../solver/read';
 
 const bank = readShipped('quantitative');
 
@@ -72,6 +72,34 @@ test('tiles stay inside their stem and clear of each other', () => {
   expect(stemsWhere(isCramped)).toEqual([]);
 });
 
+test('no item on a balance is stacked on another', () => {
+  const hasStackedItems = ({ stemImage }) => {
+    if (sightOf(stemImage).arrangement !== 'balances') return false;
+    const { cells } = layOutStem(stemImage);
+    const panBottom = cells[0].y + cells[0].height;
+    const items = cells.filter(({ image, y }) => image && y < panBottom);
+    return new Set(items.map(({ y }) => y)).size !== 1;
+  };
+  expect(stemsWhere(hasStackedItems)).toEqual([]);
+});
+
+test('no tile has more than eight stars', () => {
+  const hasCrowdedStars = ({ stemImage, options }) =>
+    [stemImage, ...options.map(({ image }) => image)].some((image) => /stars:(9|\d\d)/.test(image));
+  expect(stemsWhere(hasCrowdedStars)).toEqual([]);
+});
+
+test('the incomplete pair of a grade 5 multiplying analogy is beyond the times tables', () => {
+  const pairNumbers = bank
+    .filter(
+      ({ grade, similarGroup }) => grade === '5' && similarGroup.startsWith('multiplying-analogy/')
+    )
+    .map((question) => filledWith(sightOf(question.stemImage), amountIn(keyOf(question).image)))
+    .flatMap((completedStem) => numbersIn(completedStem).slice(-2));
+  expect(pairNumbers).not.toHaveLength(0);
+  expect(Math.min(...pairNumbers)).toBeGreaterThan(12);
+});
+
 test('pictured amounts are drawn to the scale of their options, and numerals are free', () => {
   const isMisscaled = (question) => {
     const { cells, optionsToScale } = layOutStem(question.stemImage);
@@ -103,6 +131,11 @@ test.each([
     'needs|stars:1',
     'So the empty box needs 1 star.',
     'Así que la casilla vacía lleva una estrella.',
+  ],
+  [
+    'needsBeforeArrow|−2|3|stars:1',
+    'Going back, 2 fewer than 3 is 1 star.',
+    'Antes hay 2 menos que 3, o sea, una estrella.',
   ],
   ['countOn|4|5|1', 'Going from 4 to 5 takes 1 more.', 'Para ir de 4 a 5 falta 1.'],
   ['backward|3−2=1', 'Work backward: 3 minus 2 is 1.', 'Ve hacia atrás: 3 menos 2 es 1.'],

@@ -53,6 +53,32 @@ describe('the solver', () => {
   });
 });
 
+describe('local runs', () => {
+  test.each([
+    ['equal steps in a series', 'flags|48|40|38|33|28|?|18|19', 26, 23],
+    ['equal ratios in a series', 'boxes|2|4|8|?|22|32', 14, 16],
+    ['consecutive steps in a series', 'houses|5|6|8|?|20', 12, 11],
+    ['equal steps in a grid column', 'net|7|4|29|6|6|37|?|8|33', 4, 5],
+    ['equal steps in a grid row', 'net|3|4|12|7|9|63|2|5|?', 10, 8],
+  ])('rejects a wrong option that completes %s', (_, stem, key, wrongOption) => {
+    expect(faultsOf(stem, key, wrongOption)).toEqual([
+      expect.stringContaining(`n:${wrongOption} completes the local run`),
+    ]);
+  });
+
+  test('accepts a wrong option that repeats a single step of a series', () => {
+    expect(faultsOf('boxes|3|6|12|24|?', 48, 36)).toEqual([]);
+  });
+
+  test('rejects a product grid whose key completes a coincidental run', () => {
+    expect(faultsOf('net|9|6|56|8|4|34|?|9|65', 7, 5)).toEqual(['a local run gives the key away']);
+  });
+
+  test('accepts a grid whose rule is equal steps', () => {
+    expect(faultsOf('board|1|4|7|11|14|17|21|24|?', 27, 28)).toEqual([]);
+  });
+});
+
 describe('the essence of a stem', () => {
   const alike = (one, other) => essenceOf(withNumerals(one)) === essenceOf(withNumerals(other));
 

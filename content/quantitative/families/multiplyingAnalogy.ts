@@ -1,16 +1,31 @@
+import type { Dice } from '@/services/random';
 import { analogyPuzzle } from '../kit/analogy';
 import { numeralsIn } from '../kit/presentations';
 import { demands, type Recipe, type Rule } from '../kit/puzzle';
 import { differentNumbers } from '../kit/totals';
 
+/** Returns the smaller number of each of the three pairs. The last pair holds the gap. */
+type MultiplicandPicker = (dice: Dice, factor: number) => number[];
+
+const createPickerUpTo =
+  (max: number): MultiplicandPicker =>
+  (dice, factor) =>
+    differentNumbers(dice, 3, 2, factor === 2 ? 2 * max : max);
+
+/** Only the first pair is in the times tables, so that it reveals the factor. */
+const pickBeyondTables: MultiplicandPicker = (dice) => [
+  dice.between(3, 9),
+  ...differentNumbers(dice, 2, 13, 25),
+];
+
 const scaling =
-  (mostTimes: number) =>
+  (pickMultiplicands: MultiplicandPicker) =>
   (name: string, sign: '×' | '÷', factors: number[], ...scenes: string[]): Rule => ({
     name,
     shownAs: numeralsIn(...scenes),
     invent(dice) {
       const [factor, backward] = [dice.pick(factors), dice.between(1, 3) === 1];
-      const smaller = differentNumbers(dice, 3, 2, factor === 2 ? 2 * mostTimes : mostTimes);
+      const smaller = pickMultiplicands(dice, factor);
       const starts = sign === '×' ? smaller : smaller.map((number) => number * factor);
       const effort =
         1 +
@@ -20,7 +35,9 @@ const scaling =
     },
   });
 
-const [tables, pastTables] = [scaling(10), scaling(15)];
+const tables = scaling(createPickerUpTo(10));
+const pastTables = scaling(createPickerUpTo(15));
+const createTwoDigitRule = scaling(pickBeyondTables);
 const [SMALL, LARGE] = [
   [3, 4, 5],
   [6, 7, 8, 9],
@@ -32,7 +49,7 @@ export const multiplyingAnalogy: Recipe = {
   grades: {
     3: {
       easiest: 1,
-      daily: 5,
+      daily: 6,
       form: [1, 2, 2, 3, 4, 5, 5],
       rules: [
         tables('double', '×', [2], 'arrows'),
@@ -58,8 +75,8 @@ export const multiplyingAnalogy: Recipe = {
       daily: 4,
       form: [1, 1, 2],
       rules: [
-        pastTables('times-large', '×', LARGE, 'machine', 'cards'),
-        pastTables('divide-large', '÷', LARGE, 'arrows', 'drops'),
+        createTwoDigitRule('times-large', '×', LARGE, 'machine', 'cards'),
+        createTwoDigitRule('divide-large', '÷', LARGE, 'arrows', 'drops'),
       ],
     },
   },

@@ -204,7 +204,7 @@ export const numberGrid: Recipe = {
     },
     3: {
       easiest: 2,
-      daily: 4,
+      daily: 5,
       form: [1, 1, 2, 3, 5],
       rules: [
         stepping('steps-up', 1, [4, 6, 7, 8, 9, 20], 'windows'),

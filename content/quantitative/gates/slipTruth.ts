@@ -104,6 +104,7 @@ const CLAIMS: Record<keyof typeof quantitativeSlips, Claim> = {
   leftOut: ({ shown, key, option }, number) =>
     shown.includes(+number) && Math.abs(option - key) === +number,
   failsCheck,
+  failsReverseCheck: failsCheck,
   countedOnce({ sight, option }) {
     const [top, ...base] = numbersIn(filledWith(sight, option));
     return sight.arrangement === 'pyramid' && top === sumOf(base, (number) => number);

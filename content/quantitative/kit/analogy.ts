@@ -43,7 +43,15 @@ function teachAnalogy(numbers: number[], examples: Link[], into: Link, keyTile: 
     ];
     return { ...opening, steps, summary: phrasesOf(steps.slice(into.move.length - 1)) };
   }
-  const steps = [rule('afterArrow'), picturedLanding(into, keyTile)];
+  const isGapBeforeArrow = into.to < into.from;
+  const answerStep = isGapBeforeArrow
+    ? told(
+        say('needsBeforeArrow', labelOf(into.move), numbers[into.from]!, keyTile),
+        hopAlong(into),
+        highlight.answer()
+      )
+    : picturedLanding(into, keyTile);
+  const steps = [rule('afterArrow'), answerStep];
   return {
     ...opening,
     steps: [counting(numbers, into.to), ...steps],

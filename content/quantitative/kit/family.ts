@@ -19,7 +19,7 @@ const INVENTIONS = 1500;
 const STALE_AFTER = 100;
 
 /** Whether a grade may still ask this stem. */
-type IsUnasked = (grade: Grade, stem: string) => boolean;
+type IsUnasked = (grade: Grade, stem: string, answer: number) => boolean;
 
 function puzzlesOf(rule: Rule, dice: Dice, largest: number): Puzzle[] {
   const puzzles = new Map<string, Puzzle>();
@@ -87,7 +87,8 @@ function groupsOf(recipe: Recipe, grade: Grade, isUnasked: IsUnasked): Group[] {
           groupBy(atLevel, answerOf),
         ])
       );
-      const isUnused = (puzzle: Puzzle) => isUnasked(grade, stemOf(shown, puzzle));
+      const isUnused = (puzzle: Puzzle) =>
+        isUnasked(grade, stemOf(shown, puzzle), answerOf(puzzle));
       return {
         name: `${rule.name}-${shown.name}`,
         daily: syllabus.daily,

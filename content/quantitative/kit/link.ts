@@ -96,19 +96,28 @@ export function borrowedJump(
 }
 
 /** Puts an option through the move that takes the answer to a number already known. */
-export function failedCheck(answer: number, check: Move, option: number): Slip | undefined {
+export function failedCheck(
+  answer: number,
+  check: Move,
+  option: number,
+  slipKey: 'failsCheck' | 'failsReverseCheck' = 'failsCheck'
+): Slip | undefined {
   const results = unroll(
     option,
     check.map((operation) => [operation])
   );
   return results.every(isCountable)
-    ? ['failsCheck', workingOf(option, check), moved(answer, check)]
+    ? [slipKey, workingOf(option, check), moved(answer, check)]
     : undefined;
 }
 
 export function misjudgedJump(numbers: number[], link: Link, option: number): Slip | undefined {
   const [start, jump] = [numbers[link.from]!, jumpOf(numbers, link)];
   if ((option - start) * jump < 0) return ['wrongWay', start, option > start ? '+' : '−'];
-  if (scales(link.move)) return failedCheck(numbers[link.to]!, undone(link.move), option);
+  if (scales(link.move)) {
+    // The check inverts `link.move`, so on a forward link it applies the puzzle's rule in reverse.
+    const slipKey = link.from < link.to ? 'failsReverseCheck' : 'failsCheck';
+    return failedCheck(numbers[link.to]!, undone(link.move), option, slipKey);
+  }
   return ['jumpSize', start, Math.abs(option - start), Math.abs(jump)];
 }

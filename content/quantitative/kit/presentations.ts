@@ -3,7 +3,7 @@ import type { Presentation } from './puzzle';
 
 const CAPACITY: Record<AmountKind, number> = {
   dots: 10,
-  stars: 10,
+  stars: 8,
   cubes: 10,
   beads: 10,
   tower: 8,

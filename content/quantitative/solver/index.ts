@@ -2,6 +2,7 @@ import { inChunks, sumOf } from '@/services/collections';
 import { GAP } from '@/services/figures/types';
 import { levelWeights } from './balances';
 import { gridRulesMet, pyramidRules } from './grids';
+import { findLocalRun } from './localRuns';
 import { pairRules } from './pairs';
 import { amountIn, filledWith, sightOf, type Arrangement } from './read';
 import { rulesMet, sameChange, type Pair } from './relations';
@@ -45,13 +46,25 @@ export function rulesFitting(stem: string, options: string[]): string[][] {
   return amounts.map((amount) => judge(filledWith(sight, amount).split('|').map(Number)));
 }
 
-/** The key must fit a rule, and no other option may fit any, however far-fetched. */
+/** Whether a coincidental run gives away the key of a grid whose rule is not a run. */
+function hasGridShortcut(stem: string, key: string, keyRules: string[]): boolean {
+  const isRunGrid = keyRules.includes('equal steps') || keyRules.includes('equal ratios');
+  return (
+    sightOf(stem).arrangement === 'grid' && !isRunGrid && findLocalRun(stem, key) !== undefined
+  );
+}
+
+/** The key must fit a rule. No wrong option may fit any rule, or complete a local run. */
 export function answerFaults(stem: string, key: string, wrong: string[]): string[] {
-  const [keyRules = [], ...rivals] = rulesFitting(stem, [key, ...wrong]);
+  const [keyRules = [], ...wrongOptionRules] = rulesFitting(stem, [key, ...wrong]);
   return [
     ...(keyRules.length === 0 ? ['the key fits no rule'] : []),
-    ...rivals.flatMap((rules, at) =>
-      rules.length > 0 ? [`${wrong[at]} also fits: ${rules[0]}`] : []
-    ),
+    ...(hasGridShortcut(stem, key, keyRules) ? ['a local run gives the key away'] : []),
+    ...wrong.flatMap((option, index) => {
+      const [rule] = wrongOptionRules[index]!;
+      if (rule) return [`${option} also fits: ${rule}`];
+      const run = findLocalRun(stem, option);
+      return run ? [`${option} completes the local run ${run.join(', ')}`] : [];
+    }),
   ];
 }

@@ -9,7 +9,7 @@ import { outlined, segment, slab, solid, stroked } from './pen';
 const FACES = ['4', '26', '246', '0268', '02468', '023568', '0234568', '01235678', '012345678'];
 
 /** How many stars stand in each row. They stand unlike the dots, so matching the two takes counting. */
-const STAR_ROWS = ['1', '2', '12', '121', '23', '123', '232', '323', '234', '343'];
+const STAR_ROWS = ['1', '2', '12', '121', '23', '123', '232', '323'];
 
 const inCentredRows = (rows: string, across: number, down: number) =>
   [...rows].flatMap((length, row) =>
@@ -24,7 +24,7 @@ function dots(count: number): PathShape[] {
   const face = FACES[count - 1];
   const places = face
     ? [...face].map((place) => square[Number(place)]!)
-    : inCentredRows('343', 23, 27);
+    : inCentredRows('2323', 29, 21.5);
   return [solid(places.map((place) => circlePath(place, 9.5)))];
 }
 
@@ -32,23 +32,18 @@ function stars(count: number): PathShape[] {
   const star = ([x, y]: Point) =>
     polygonPath(
       upTo(10).map((corner) => {
-        const [radius, angle] = [corner % 2 ? 5.2 : 10.8, (corner * Math.PI) / 5];
+        const [radius, angle] = [corner % 2 ? 5.8 : 12, (corner * Math.PI) / 5];
         return [x + radius * Math.sin(angle), y + 1 - radius * Math.cos(angle)];
       })
     );
-  return [solid(inCentredRows(STAR_ROWS[count - 1]!, count > 8 ? 23.5 : 29, 28).map(star))];
+  return [solid(inCentredRows(STAR_ROWS[count - 1]!, 29, 28).map(star))];
 }
 
-/** Blocks sit a little askew, which makes each one easy to point at. */
-const tower = (count: number) => [
-  {
-    ...outlined(
-      upTo(count).map((at) => slab(at % 2 ? 35 : 29, 83 - at * 11, 36, 11, 2)),
-      palette.sunny
-    ),
-    strokeWidth: 2.2,
-  },
-];
+/** Adjacent blocks are offset, so that each is distinct at a small size. */
+function drawTower(count: number): PathShape[] {
+  const blocks = upTo(count).map((index) => slab(index % 2 ? 30 : 20, 83 - index * 11, 50, 11, 2));
+  return [{ ...outlined(blocks, palette.sunny), strokeWidth: 2.2 }];
+}
 
 const cubes = (count: number) => [
   solid(
@@ -66,24 +61,30 @@ const beads = (count: number) => [
   solid(upTo(count).map((at) => slab(at < 5 ? 22 : 56, 76 - (at % 5) * 16, 22, 13.6, 6.8))),
 ];
 
-function tenFrames(count: number): PathShape[] {
-  const tops = count > 10 ? [10, 54] : [32];
-  const bars = (top: number) => [
-    segment(5, top + 18, 95, top + 18),
-    ...upTo(4).map((at) => segment(23 + at * 18, top, 23 + at * 18, top + 36)),
+const TEN_FRAME = { left: 3.75, cellWidth: 18.5, cellHeight: 20 };
+
+function drawTenFrames(count: number): PathShape[] {
+  const { left, cellWidth, cellHeight } = TEN_FRAME;
+  const [width, height] = [5 * cellWidth, 2 * cellHeight];
+  const tops = count > 10 ? [7, 53] : [30];
+  const drawFrame = (top: number) => [
+    slab(left, top, width, height, 5),
+    segment(left, top + cellHeight, left + width, top + cellHeight),
+    ...upTo(4)
+      .map((index) => left + (index + 1) * cellWidth)
+      .map((x) => segment(x, top, x, top + height)),
   ];
-  const counter = (at: number) =>
-    circlePath([14 + (at % 5) * 18, tops[Math.floor(at / 10)]! + (at % 10 < 5 ? 9 : 27)], 6.8);
+  const drawCounter = (index: number) => {
+    const top = tops[Math.floor(index / 10)]!;
+    const [column, row] = [index % 5, Math.floor(index / 5) % 2];
+    return circlePath([left + (column + 0.5) * cellWidth, top + (row + 0.5) * cellHeight], 7.5);
+  };
   return [
     {
-      ...stroked(
-        tops.flatMap((top) => [slab(5, top, 90, 36, 2), ...bars(top)]),
-        1.4,
-        palette.outline
-      ),
+      ...stroked(tops.flatMap(drawFrame), 1.4, palette.outline),
       fill: palette.card,
     },
-    solid(upTo(count).map(counter)),
+    solid(upTo(count).map(drawCounter)),
   ];
 }
 
@@ -92,12 +93,12 @@ const amountTile = (kind: AmountKind, draw: (count: number) => PathShape[]): Til
   describe: (count, language) => nameAmount(kind, Number(count), language),
 });
 
-/** `dots:7`. A tower holds up to 8, ten-frames 20, and the rest 10. */
+/** `dots:7`. The maximum count is 8 for `tower` and `stars`, 20 for `ten`, and otherwise 10. */
 export const amountTiles: Record<AmountKind, TileKind> = {
   dots: amountTile('dots', dots),
   stars: amountTile('stars', stars),
-  tower: amountTile('tower', tower),
+  tower: amountTile('tower', drawTower),
   cubes: amountTile('cubes', cubes),
   beads: amountTile('beads', beads),
-  ten: amountTile('ten', tenFrames),
+  ten: amountTile('ten', drawTenFrames),
 };

@@ -1,5 +1,5 @@
 import { palette } from '@/theme/palette';
-import { inChunks } from '../../collections';
+import { inChunks, sumOf } from '../../collections';
 import { listOf } from '../../wording/grammar';
 import { centreOf, circlePath, linePath } from '../paths';
 import {
@@ -40,6 +40,7 @@ export const loadTile: TileKind = {
 };
 
 const ASKED_SIZE = 84;
+const EXTRA_BALANCE_SPACING = 22;
 
 interface Frame {
   above: number;
@@ -55,16 +56,50 @@ function readParts(parts: string[]) {
   };
 }
 
-/** Things stand in the middle of their pan, in more than one layer if they must. */
-const heapedOn = (pan: Box, layers: string[][], size: number, pitch: number) =>
-  layers.flatMap((layer, height) =>
-    layer.map((image, at) =>
-      squareCell(
-        centreOf(pan)[0] + (at - (layer.length - 1) / 2) * pitch - size / 2,
-        pan.y + pan.height - (height + 1) * (size + 2),
-        size,
-        image
-      )
+interface PanMetrics {
+  itemSize: number;
+  /** The distance between the centres of adjacent items on a pan. */
+  itemPitch: number;
+  panWidths: number[];
+  /** The space between the two pans of one balance. */
+  panSpacing: number;
+}
+
+function measureOneBalance(pans: string[][]): PanMetrics {
+  const slotCount = Math.max(2, ...pans.map(({ length }) => length));
+  const itemSize = Math.min(TILE, Math.floor(284 / slotCount) - 4);
+  // Two numerals need a wide space, or 1 and 6 would read as 16.
+  const itemPitch = itemSize + (slotCount === 2 ? 24 : 4);
+  return {
+    itemSize,
+    itemPitch,
+    panWidths: pans.map(() => slotCount * itemPitch + 8),
+    panSpacing: 48,
+  };
+}
+
+/** Each balance has room for four items: two on each pan, or three opposite one. */
+function measureTwoBalances(pans: string[][]): PanMetrics {
+  const slotCounts = inChunks(
+    pans.map(({ length }) => length),
+    2
+  ).flatMap((itemCounts) => (itemCounts.includes(3) ? itemCounts : [2, 2]));
+  return {
+    itemSize: 62,
+    itemPitch: 66,
+    panWidths: slotCounts.map((slotCount) => slotCount * 64 + 16),
+    panSpacing: 14,
+  };
+}
+
+/** Centres `images` on `pan` in one row, since stacked shapes can be misread as a fraction. */
+const layOutPanItems = (pan: Box, images: string[], size: number, pitch: number) =>
+  images.map((image, index) =>
+    squareCell(
+      centreOf(pan)[0] + (index - (images.length - 1) / 2) * pitch - size / 2,
+      pan.y + pan.height - size - 2,
+      size,
+      image
     )
   );
 
@@ -82,47 +117,39 @@ function askedLine(asked: string[], middle: number, y: number) {
   return { cells, signs };
 }
 
-/** Its cells are the pans, then the things on them, then the line that asks. */
+/** Its cells are the pans, then the items on them, then the line that asks. */
 const balanceStem = (frame: Frame): StemKind => ({
   layout(parts) {
     const { pans, asked } = readParts(parts);
-    const fullest = Math.max(...pans.map(({ length }) => length));
-    const alone = pans.length === 2;
-    const across = alone ? Math.max(2, fullest) : 2;
-    const size = alone ? Math.min(TILE, Math.floor(284 / across) - 4) : 64;
-    // Two weights stand well apart where there is room, or 1 and 6 would read as 16.
-    const pitch = size + (alone && across === 2 ? 24 : 4);
-    const [panWidth, panHeight] = [
-      across * pitch + 8,
-      Math.ceil(fullest / across) * (size + 2) + 4,
-    ];
-    const between = alone ? 48 : 14;
-    const regions = pans.map((_, at): Cell => ({
-      x: at * (panWidth + between) + Math.floor(at / 2) * 22,
+    const { itemSize, itemPitch, panWidths, panSpacing } =
+      pans.length === 2 ? measureOneBalance(pans) : measureTwoBalances(pans);
+    const panHeight = itemSize + 6;
+    const regions = panWidths.map((panWidth, index): Cell => ({
+      x:
+        sumOf(panWidths.slice(0, index), (previousWidth) => previousWidth + panSpacing) +
+        Math.floor(index / 2) * EXTRA_BALANCE_SPACING,
       y: frame.above,
       width: panWidth,
       height: panHeight,
       image: null,
       framed: false,
     }));
-    const things = pans.flatMap((pan, at) =>
-      heapedOn(regions[at]!, inChunks(pan, across), size, pitch)
+    const items = pans.flatMap((pan, index) =>
+      layOutPanItems(regions[index]!, pan, itemSize, itemPitch)
     );
-    const width = regions[regions.length - 1]!.x + panWidth;
+    const lastPan = regions[regions.length - 1]!;
+    const width = lastPan.x + lastPan.width;
     const height = frame.above + panHeight + frame.below;
     const line = asked ? askedLine(asked, width / 2, height + 20) : { cells: [], signs: [] };
-    const planks = regions
-      .filter((_, at) => pans[at]!.length > across)
-      .map(({ x, y }) => slab(x + 20, y + size + 3, panWidth - 40, 7, 3.5));
-    const weights = things.filter(({ image }) => image?.startsWith('n:'));
+    const weights = items.filter(({ image }) => image?.startsWith('n:'));
     return sceneOf(
       width,
       asked ? height + 20 + ASKED_SIZE : height,
-      [...regions, ...things, ...line.cells],
+      [...regions, ...items, ...line.cells],
       [
         ...inChunks(regions, 2).flatMap(([left, right]) => frame.draw(left!, right!)),
         panels(weights, 10),
-        solid([...planks, ...line.signs]),
+        solid(line.signs),
       ]
     );
   },

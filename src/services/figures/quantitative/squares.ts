@@ -101,15 +101,17 @@ const pyramidStem = (layout: (images: string[]) => StemLayout): StemKind => ({
 const covers = (cells: Cell[], outline: (cell: Cell) => string) =>
   solid(cells.filter(({ image }) => image === null).map(outline), palette.sunny);
 
-const brickAround = ({ x, y }: Cell) => slab(x - 28, y - 6, 144, 100, 10);
+const brickAround = ({ x, y }: Cell) => slab(x - 28, y - 6, 144, 100, 2);
 
 /** `bricks|top|middle|middle|bottom|bottom|bottom`. */
 export const pyramidStems: Record<string, StemKind> = {
   bricks: pyramidStem((images) => {
     const cells = pyramidCells(images, 150, 106);
-    return sceneOf(450, 312, cells, [
+    return sceneOf(450, 328, cells, [
       covers(cells, brickAround),
-      stroked(cells.map(brickAround), 3, palette.outline),
+      // The stroke colour and the base distinguish the bottom tier from the option tiles below it.
+      stroked(cells.map(brickAround)),
+      solid([slab(0, 316, 450, 12, 3)]),
     ]);
   }),
   bubbles: pyramidStem((images) => {

@@ -111,7 +111,7 @@ export const quantitativeSlips = {
   },
   leftOut: {
     say: {
-      en: (number) => `That forgets to count the ${number}.`,
+      en: (number) => `That leaves out the ${number}.`,
       es: (number) => `Ahí faltó tomar en cuenta el ${number}.`,
     },
     habit: { en: 'Leaves out one of the amounts.', es: 'Deja fuera una de las cantidades.' },
@@ -180,6 +180,18 @@ export const quantitativeSlips = {
     habit: {
       en: 'Chooses a number without checking that it works.',
       es: 'Elige un número sin comprobar que funciona.',
+    },
+  },
+  failsReverseCheck: {
+    say: {
+      en: (calculation, expected) =>
+        `Check it backward: ${en.working(calculation)}, not ${expected}.`,
+      es: (calculation, expected) =>
+        `Compruébalo al revés: ${es.working(calculation)}, no ${expected}.`,
+    },
+    habit: {
+      en: 'Multiplies or divides without checking the result.',
+      es: 'Multiplica o divide sin comprobar el resultado.',
     },
   },
   estimate: {

@@ -22,6 +22,12 @@ export const amountSentences = {
     en: (tile) => `So the empty box needs ${en.amount(tile)}.`,
     es: (tile) => `Así que la casilla vacía lleva ${es.amount(tile)}.`,
   },
+  needsBeforeArrow: {
+    en: (move, count, tile) =>
+      `Going back, ${en.moreOrFewer(move)} than ${count} is ${en.amount(tile)}.`,
+    es: (move, count, tile) =>
+      `Antes hay ${es.moreOrFewer(move)} que ${count}, o sea, ${es.amount(tile)}.`,
+  },
   sayAll: {
     en: (...numbers) => `It goes ${numbers.join(', ')}.`,
     es: (...numbers) => `Va así: ${numbers.join(', ')}.`,

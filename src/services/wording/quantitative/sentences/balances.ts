@@ -31,8 +31,8 @@ export const balanceSentences = {
     es: (weight) => `Quita ${weight} de cada lado.`,
   },
   asMuchAs: {
-    en: (big, count, small) => `A ${en.load(big)} matches ${count} ${en.load(small)}s.`,
-    es: (big, count, small) => `Un ${es.load(big)} vale ${count} ${es.load(small)}s.`,
+    en: (big, count, small) => `A ${en.load(big)} weighs as much as ${count} ${en.load(small)}s.`,
+    es: (big, count, small) => `Un ${es.load(big)} pesa igual que ${count} ${es.load(small)}s.`,
   },
   swap: {
     en: (big, count, small, weight) =>
