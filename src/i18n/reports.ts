@@ -26,7 +26,7 @@ export const reportStrings = catalogue(
       `Too little practice to show a trend. It takes ${weeks} weeks with at least ${tries} first tries each.`,
     trendLabel: (area: string) => `${area}: accuracy by week. The figures follow in a table.`,
     weekColumn: 'Week of',
-    firstTriesColumn: 'Right on first try',
+    correctColumn: 'Correct',
     difficultyColumn: 'Difficulty',
     difficultyValue: (mean: string) => `${mean} of 5`,
     weekLabel: (week: string, result: string, difficulty: string) =>
@@ -56,8 +56,8 @@ export const reportStrings = catalogue(
     noTrend: (weeks, tries) =>
       `Falta práctica para mostrar una tendencia. Se necesitan ${weeks} semanas con al menos ${tries} primeros intentos cada una.`,
     trendLabel: (area) => `${area}: aciertos por semana. Las cifras siguen en una tabla.`,
-    weekColumn: 'Semana del',
-    firstTriesColumn: 'Aciertos al primer intento',
+    weekColumn: 'Semana',
+    correctColumn: 'Aciertos',
     difficultyColumn: 'Dificultad',
     difficultyValue: (mean) => `${mean} de 5`,
     weekLabel: (week, result, difficulty) =>

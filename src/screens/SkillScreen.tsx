@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Copy, grow, Loading, Page, Panel, PillButton, Row, share } from '@/components/primitives';
 import { HelpText, SkillEmblem, SkillResultPanel } from '@/components/reports';
 import { WorkedQuestion } from '@/components/review';
+import { useCompactRows } from '@/hooks/useCompactRows';
 import { usePonderoo } from '@/hooks/usePonderoo';
 import { useSessionStart } from '@/hooks/useSessionStart';
 import { useStored } from '@/hooks/useStored';
@@ -30,6 +31,7 @@ export function SkillScreen({ route }: ScreenProps<'Skill'>) {
   const language = useLanguage();
   const strings = useStrings(skillPageStrings);
   const common = useStrings(commonStrings);
+  const compact = useCompactRows();
   const bank = usePonderoo((state) => state.bank);
   const learner = usePonderoo(({ learners }) => learners.find(({ id }) => id === learnerId)!);
   const { start } = useSessionStart(learner);
@@ -53,7 +55,8 @@ export function SkillScreen({ route }: ScreenProps<'Skill'>) {
       title={name[language]}
       footer={
         <PillButton
-          label={strings.practiceWith(learner.name)}
+          label={common.practice}
+          spokenLabel={strings.practiceWith(learner.name)}
           icon={Play}
           onPress={() => start({ type: 'practice', area, skill })}
           style={share}
@@ -62,7 +65,7 @@ export function SkillScreen({ route }: ScreenProps<'Skill'>) {
     >
       <Panel title={strings.whatItIs} icon={Puzzle}>
         <Row style={styles.description}>
-          <SkillEmblem area={area} skill={skill} size={64} />
+          {!compact && <SkillEmblem area={area} skill={skill} size={64} />}
           <View style={grow}>
             <Copy variant="label" color={tones[area].strong}>
               {common.areas[area]}

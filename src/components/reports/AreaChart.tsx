@@ -7,7 +7,7 @@ import { reportStrings } from '@/i18n/reports';
 import { AREAS } from '@/services/bank/vocabulary';
 import { formatPercent, sumTallies, type SkillTally } from '@/services/reports/tally';
 import { space, tones } from '@/theme';
-import { Copy, grow, Panel, Row } from '../primitives';
+import { Copy, Panel, Row, share } from '../primitives';
 import { AccuracyBar } from './AccuracyBar';
 import { HelpText } from './HelpText';
 
@@ -21,8 +21,8 @@ export function AreaChart({ skills }: { skills: SkillTally[] }) {
         const tally = sumTallies(skills.filter((skill) => skill.area === area));
         return (
           <View key={area} accessible testID={`area-accuracy-${area}`} style={styles.entry}>
-            <Row>
-              <Copy variant="strong" style={grow}>
+            <Row wrap>
+              <Copy variant="strong" style={share}>
                 {areas[area]}
               </Copy>
               {tally.attempted > 0 && (

@@ -87,7 +87,7 @@ function FormHeadings({ comparison, sessionId }: FormComparisonPanelProps) {
         const session = comparison.results.find((result) => result.form === form)?.session;
         return (
           <View key={form} accessible testID="form-heading" style={styles.cell}>
-            <Copy variant="heading">{common.form(form)}</Copy>
+            <Copy variant="strong">{common.form(form)}</Copy>
             {session?.id === sessionId ? (
               <Copy variant="label" color={tones.accent.strong}>
                 {strings.thisRehearsal}

@@ -17,19 +17,20 @@ function WeekRow({ week }: { week: WeekTally }) {
   const difficulty = difficultyValue(getMeanDifficulty(week).toFixed(1));
   return (
     <Row
+      wrap
       accessible
       role="listitem"
       aria-label={weekLabel(date, spokenResult, difficulty)}
       testID="week-row"
-      style={styles.row}
+      style={[styles.row, styles.divider]}
     >
-      <Copy variant="small" style={styles.week}>
+      <Copy variant="small" style={styles.cell}>
         {date}
       </Copy>
-      <Copy variant="small" style={styles.result}>
+      <Copy variant="small" style={styles.cell}>
         {counts}
       </Copy>
-      <Copy variant="small" style={styles.difficulty}>
+      <Copy variant="small" style={[styles.cell, styles.lastCell]}>
         {difficulty}
       </Copy>
     </Row>
@@ -41,14 +42,14 @@ export function WeekTable({ weeks }: { weeks: WeekTally[] }) {
   const strings = useStrings(reportStrings);
   return (
     <View>
-      <Row aria-hidden style={styles.header}>
-        <Copy variant="caption" color={palette.quiet} style={styles.week}>
+      <Row wrap aria-hidden style={styles.row}>
+        <Copy variant="caption" color={palette.quiet} style={styles.cell}>
           {strings.weekColumn}
         </Copy>
-        <Copy variant="caption" color={palette.quiet} style={styles.result}>
-          {strings.firstTriesColumn}
+        <Copy variant="caption" color={palette.quiet} style={styles.cell}>
+          {strings.correctColumn}
         </Copy>
-        <Copy variant="caption" color={palette.quiet} style={styles.difficulty}>
+        <Copy variant="caption" color={palette.quiet} style={[styles.cell, styles.lastCell]}>
           {strings.difficultyColumn}
         </Copy>
       </Row>
@@ -62,9 +63,8 @@ export function WeekTable({ weeks }: { weeks: WeekTally[] }) {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-end', paddingVertical: space.xs },
-  row: { paddingVertical: space.xs + 2, borderTopWidth: 1, borderTopColor: palette.hairline },
-  week: { flex: 4 },
-  result: { flex: 6 },
-  difficulty: { flex: 5, textAlign: 'right' },
+  row: { justifyContent: 'space-between', paddingVertical: space.xs + 2 },
+  divider: { borderTopWidth: 1, borderTopColor: palette.hairline },
+  cell: { minWidth: '30%' },
+  lastCell: { textAlign: 'right' },
 });
