@@ -51,7 +51,7 @@ export const playerStrings = catalogue(
     yourAnswer: 'tu respuesta',
     correctAnswer: 'respuesta correcta',
     right: '¡Lo lograste!',
-    wrong: 'Casi.',
+    wrong: 'Buen intento.',
     hint: 'Pista',
     howItWorks: 'Cómo funciona la regla',
     listenToRule: 'Escuchar la regla',

@@ -27,6 +27,8 @@ interface OptionTileProps {
   isKey: boolean | null;
   /** Set by a walk-through: one of a group, or the one that stands apart. */
   ring: 'together' | 'apart' | null;
+  /** True while a walk-through rings a group that excludes this option. */
+  excluded: boolean;
   pointedAt: boolean;
   onChoose?: (optionId: string) => void;
 }
@@ -61,19 +63,11 @@ export const OptionTile = memo(function OptionTile(props: OptionTileProps) {
           borderColor: tone.strong,
           boxShadow: `0 0 0 1px ${tone.strong}`,
         },
+        props.excluded && styles.excluded,
         pressed && styles.pressed,
       ]}
     >
-      {ring && (
-        <Arrive
-          key={ring}
-          from={{ scale: 1.2 }}
-          style={[
-            styles.ring,
-            ring === 'apart' ? styles.apart : { borderColor: tones[area].strong },
-          ]}
-        />
-      )}
+      {ring && <Arrive key={ring} from={{ scale: 1.2 }} style={[styles.ring, styles[ring]]} />}
       <TileView image={option.image} size={fit.figureSize} />
       <View style={[styles.caption, { minHeight: Math.max(0, props.captionHeight - space.xs) }]}>
         {revealed && props.captionHeight > 0 && (
@@ -111,10 +105,12 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
-  caption: { maxWidth: '100%', justifyContent: 'center' },
+  caption: { maxWidth: '100%', paddingHorizontal: 2, justifyContent: 'center' },
   settled: { borderColor: palette.hairline },
+  excluded: { transform: [{ scale: 0.72 }] },
   pressed: { transform: [{ scale: 0.95 }] },
   ring: { position: 'absolute', inset: -3, borderWidth: 5, borderRadius: radius.md + 1 },
+  together: { borderColor: tones.accent.strong },
   apart: { borderColor: tones.right.strong, borderStyle: 'dashed', inset: -5 },
   badge: { position: 'absolute', top: -9, right: -6 },
   hand: { position: 'absolute', bottom: -46 },

@@ -63,6 +63,9 @@ export function QuestionBoard(props: QuestionBoardProps) {
   }, [question, width, height, beside, fontScale, neverRevealed]);
 
   const rows = inChunks(question.options, fit.columns);
+  const getRing = (option: Option) => ringOf(question, option, show);
+  const showsGroup = question.options.some((option) => getRing(option) === 'together');
+
   return (
     <View style={[styles.board, beside && styles.beside]}>
       {layout && (
@@ -88,7 +91,8 @@ export function QuestionBoard(props: QuestionBoardProps) {
                 captionHeight={captionHeight}
                 chosen={option.id === chosenId}
                 isKey={props.revealed ? option.id === question.correctOptionId : null}
-                ring={ringOf(question, option, show)}
+                ring={getRing(option)}
+                excluded={showsGroup && getRing(option) === null}
                 pointedAt={!!props.pointing && option.id === chosenId}
                 onChoose={props.onChoose}
               />

@@ -4,7 +4,7 @@ import { cornerOf } from './drawing';
 import { cellsOf, type Highlight } from './highlights';
 import { letteringPath, letteringWidth } from './lettering';
 import { arrowheadPath, boxPath, centreOf, circlePath, linePath, type Point } from './paths';
-import type { Cell, PathShape } from './types';
+import { GAP, type Cell, type PathShape } from './types';
 
 const BADGE = { height: 32, fontSize: 24 };
 
@@ -81,11 +81,18 @@ function arrow(
   ];
 }
 
+const getOutlinePath = (cell: Cell) =>
+  cell.circular ? circlePath(centreOf(cell), cell.width / 2) : boxPath(cell, cornerOf(cell));
+
 /** One step's highlights as a still: tints to go under the stem, and signs to go over it. */
 export function signsFor(cells: Cell[], marks: Highlight[], tone: ToneName) {
   const { strong, tint } = tones[tone];
+  // A gap that shows its answer has an outline of its own.
+  const showsAnswer = marks.some(({ kind }) => kind === 'answer');
   const lit = distinct(marks.flatMap(cellsOf))
-    .map((index) => boxPath(cells[index]!, cornerOf(cells[index]!)))
+    .map((index) => cells[index]!)
+    .filter(({ image }) => !(showsAnswer && image === GAP))
+    .map(getOutlinePath)
     .join('');
   const signs = marks.flatMap((mark) => {
     if ('from' in mark) return arrow(mark, cells, tones.accent.strong);

@@ -14,6 +14,7 @@ import {
   squareCell,
   stroked,
   WASH,
+  withCircularCells,
 } from './pen';
 
 const TALLEST = 330;
@@ -96,5 +97,5 @@ export const pairStems: Record<string, StemKind> = {
       palette.sunny
     ),
   ]),
-  drops: sideBySide(false, (cells) => [holders(cells, discIn)]),
+  drops: withCircularCells(sideBySide(false, (cells) => [holders(cells, discIn)])),
 };

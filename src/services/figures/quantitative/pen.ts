@@ -1,7 +1,7 @@
 import { palette, tones } from '@/theme/palette';
 import { letteringPath } from '../lettering';
 import { arrowheadPath, boxPath, circlePath, centreOf, linePath, type Point } from '../paths';
-import { GAP, type Box, type Cell, type PathShape, type StemLayout } from '../types';
+import { GAP, type Box, type Cell, type PathShape, type StemKind, type StemLayout } from '../types';
 
 export const { strong: INK, tint: WASH } = tones.quantitative;
 
@@ -58,6 +58,15 @@ export const squareCell = (
 /** Outlines for all cells but the gap. They are quiet and unfilled, so that a lit cell stands out. */
 export const holders = (cells: Cell[], outline: (cell: Cell) => string) =>
   stroked(cells.filter(({ image }) => image !== GAP).map(outline), 3, palette.outline);
+
+/** Wraps a stem kind whose cells, except the framed gap, are drawn as circles. */
+export const withCircularCells = (kind: StemKind): StemKind => ({
+  ...kind,
+  layout(parts) {
+    const layout = kind.layout(parts);
+    return { ...layout, cells: layout.cells.map((cell) => ({ ...cell, circular: !cell.framed })) };
+  },
+});
 
 export const panels = (cells: Cell[], radius: number) =>
   holders(cells, (cell) => boxPath(cell, radius));

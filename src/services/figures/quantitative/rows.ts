@@ -15,6 +15,7 @@ import {
   solid,
   squareCell,
   stroked,
+  withCircularCells,
 } from './pen';
 
 const WIDEST = 640;
@@ -161,7 +162,7 @@ export const rowStems: Record<string, StemKind> = {
   stones,
   flags,
   houses,
-  balloons,
-  caterpillar,
+  balloons: withCircularCells(balloons),
+  caterpillar: withCircularCells(caterpillar),
   line: numberLine,
 };

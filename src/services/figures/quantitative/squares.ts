@@ -3,7 +3,18 @@ import { palette } from '@/theme/palette';
 import { gridStem } from '../grid';
 import { boxPath, centreOf, polygonPath } from '../paths';
 import type { Cell, StemKind, StemLayout } from '../types';
-import { discIn, holders, peak, sceneOf, segment, slab, solid, squareCell, stroked } from './pen';
+import {
+  discIn,
+  holders,
+  peak,
+  sceneOf,
+  segment,
+  slab,
+  solid,
+  squareCell,
+  stroked,
+  withCircularCells,
+} from './pen';
 
 /** A place in a pyramid whose number is not shown. */
 export const COVERED = '_';
@@ -59,14 +70,16 @@ export const squareStems: Record<string, StemKind> = {
       solid([peak(197, 39, 394, 39)]),
     ]);
   }),
-  net: squareStem((images) => {
-    const cells = nineCells(images, 0, 0, 92, 134, 118);
-    const threads = cells.flatMap((cell, at) => [
-      ...(at % 3 > 0 ? [thread(cells[at - 1]!, cell)] : []),
-      ...(at >= 3 ? [thread(cells[at - 3]!, cell)] : []),
-    ]);
-    return sceneOf(360, 328, cells, [stroked(threads, 5), holders(cells, discIn)]);
-  }),
+  net: withCircularCells(
+    squareStem((images) => {
+      const cells = nineCells(images, 0, 0, 92, 134, 118);
+      const threads = cells.flatMap((cell, at) => [
+        ...(at % 3 > 0 ? [thread(cells[at - 1]!, cell)] : []),
+        ...(at >= 3 ? [thread(cells[at - 3]!, cell)] : []),
+      ]);
+      return sceneOf(360, 328, cells, [stroked(threads, 5), holders(cells, discIn)]);
+    })
+  ),
 };
 
 const tiersOf = <T>(items: T[]) => [items.slice(0, 1), items.slice(1, 3), items.slice(3)];
@@ -114,18 +127,20 @@ export const pyramidStems: Record<string, StemKind> = {
       solid([slab(0, 316, 450, 12, 3)]),
     ]);
   }),
-  bubbles: pyramidStem((images) => {
-    const cells = pyramidCells(images, 140, 114);
-    const tiers = tiersOf(cells);
-    const stalks = tiers.flatMap((tier, depth) =>
-      tier.flatMap((cell, at) =>
-        (tiers[depth + 1] ?? []).slice(at, at + 2).map((below) => thread(cell, below))
-      )
-    );
-    return sceneOf(420, 328, cells, [
-      stroked(stalks, 5),
-      covers(cells, discIn),
-      holders(cells, discIn),
-    ]);
-  }),
+  bubbles: withCircularCells(
+    pyramidStem((images) => {
+      const cells = pyramidCells(images, 140, 114);
+      const tiers = tiersOf(cells);
+      const stalks = tiers.flatMap((tier, depth) =>
+        tier.flatMap((cell, at) =>
+          (tiers[depth + 1] ?? []).slice(at, at + 2).map((below) => thread(cell, below))
+        )
+      );
+      return sceneOf(420, 328, cells, [
+        stroked(stalks, 5),
+        covers(cells, discIn),
+        holders(cells, discIn),
+      ]);
+    })
+  ),
 };

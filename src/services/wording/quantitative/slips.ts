@@ -5,8 +5,8 @@ import { inEnglish as en, inSpanish as es } from './arithmetic';
 export const quantitativeSlips = {
   offByOne: {
     say: {
-      en: (side) => `So close! That is one too ${side === '+' ? 'many' : 'few'}.`,
-      es: (side) => `¡Casi! Ahí ${side === '+' ? 'sobra' : 'falta'} uno.`,
+      en: (side) => `That is one too ${side === '+' ? 'many' : 'few'}.`,
+      es: (side) => `Ahí ${side === '+' ? 'sobra' : 'falta'} uno.`,
     },
     habit: { en: 'Lands one away from the answer.', es: 'Se queda a uno de la respuesta.' },
   },
