@@ -1,7 +1,9 @@
-import * as z from 'zod/mini';
-import { AREAS, DIFFICULTIES, FORM_LENGTH, GRADES, POOLS } from './vocabulary';
+// zod's v4 entry points also bundle all of its locales, which adds about 0.6 MB of bytecode.
+import { z } from 'zod/v3';
+import { AREAS, DIFFICULTIES, FORM_LENGTH, GRADES, POOLS, type Difficulty } from './vocabulary';
 
-const text = z.string().check(z.minLength(1));
+const text = z.string().min(1);
+const difficultySchema = z.custom<Difficulty>((value) => DIFFICULTIES.includes(value));
 
 /** `say` is a phrase (see `wording/phrase`); `show` is a list of highlights (`figures/highlights`). */
 const stepSchema = z.object({ say: text, show: text });
@@ -15,17 +17,17 @@ export const questionSchema = z.object({
   area: z.enum(AREAS),
   skill: text,
   pool: z.enum(POOLS),
-  formPosition: z.nullable(z.int().check(z.gte(1), z.lte(FORM_LENGTH))),
+  formPosition: z.number().int().min(1).max(FORM_LENGTH).nullable(),
   similarGroup: text,
-  difficulty: z.literal(DIFFICULTIES),
+  difficulty: difficultySchema,
   promptEn: text,
   promptEs: text,
   stemImage: z.nullable(text),
-  options: z.array(optionSchema).check(z.minLength(4), z.maxLength(5)),
+  options: z.array(optionSchema).min(4).max(5),
   correctOptionId: text,
   explanationEn: text,
   explanationEs: text,
-  steps: z.array(stepSchema).check(z.minLength(2), z.maxLength(4)),
+  steps: z.array(stepSchema).min(2).max(4),
   hint: stepSchema,
 });
 
