@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import Heart from 'lucide-react-native/icons/heart';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Sun from 'lucide-react-native/icons/sun';
 import Timer from 'lucide-react-native/icons/timer';
 import type { PlanActivity } from '@/services/plan/dailyActivity';
-import { tones } from '@/theme';
-import { Disc, IconDisc } from '../primitives';
+import { TARGET, tones } from '@/theme';
+import { Art, Disc, IconDisc, mascotFiles } from '../primitives';
 import { AreaEmblem } from './AreaEmblem';
 
 export function ActivityIcon({ activity }: { activity: PlanActivity }) {
@@ -25,6 +24,6 @@ export function ActivityIcon({ activity }: { activity: PlanActivity }) {
     case 'done':
       return <IconDisc icon={Check} tone="right" />;
     case 'testDay':
-      return <IconDisc icon={Heart} />;
+      return <Art source={mascotFiles.cheering} size={TARGET} />;
   }
 }

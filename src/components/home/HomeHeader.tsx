@@ -31,7 +31,8 @@ export function HomeHeader() {
         </View>
       </Pressable>
       <View style={styles.greeting}>
-        <Copy variant="title" role="heading">
+        {/* The header does not scroll, so a long name at 200% would cover most of the screen. */}
+        <Copy variant="title" role="heading" maxFontSizeMultiplier={1.3}>
           {hello(learner.name)}
         </Copy>
         <Tag label={grade(learner.grade)} />
