@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { Language } from '@/i18n/language';
 import { playerStrings } from '@/i18n/player';
 import type { Question } from '@/services/bank/question';
@@ -33,8 +34,12 @@ export function useLesson(question: Question, chosenId: string | null, language:
     nextStep() {
       const next = words.steps[step === null ? 0 : (step + 1) % words.steps.length]!;
       showStep(next.step);
-      if (readsAloud) void voice.say(next.text);
-      else voice.stop();
+      if (readsAloud) {
+        void voice.say(next.text);
+      } else {
+        voice.stop();
+        AccessibilityInfo.announceForAccessibility(next.text);
+      }
     },
 
     /** With no voice, the steps still play, in silence. */

@@ -16,6 +16,7 @@ import {
   Row,
   Toggle,
 } from '@/components/primitives';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useListen } from '@/hooks/useListen';
 import { usePonderoo } from '@/hooks/usePonderoo';
 import { useStrings } from '@/hooks/useStrings';
@@ -30,6 +31,8 @@ export function SettingsScreen() {
   const settings = usePonderoo((state) => state.settings);
   const change = usePonderoo((state) => state.changeSettings);
   const listen = useListen();
+  const rateText = strings.rate(Math.round(settings.speechRate * 100));
+  useAnnouncement(rateText);
 
   const rateButton = (steps: number) => {
     const speechRate = steppedRate(settings.speechRate, steps);
@@ -65,8 +68,8 @@ export function SettingsScreen() {
       <Panel title={strings.voice} icon={Volume2}>
         <Row>
           <RoundButton label={strings.slower} icon={Turtle} {...rateButton(-1)} />
-          <Copy aria-live="polite" centered style={grow}>
-            {strings.rate(Math.round(settings.speechRate * 100))}
+          <Copy centered style={grow}>
+            {rateText}
           </Copy>
           <RoundButton label={strings.faster} icon={Rabbit} {...rateButton(1)} />
         </Row>

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStrings } from '@/hooks/useStrings';
 import { learnerStrings } from '@/i18n/learners';
 import { palette, radius, space, tones, typeScale } from '@/theme';
@@ -14,6 +15,7 @@ interface NameFieldProps {
 
 export function NameField({ ref, name, problem, onChange }: NameFieldProps) {
   const strings = useStrings(learnerStrings);
+  useAnnouncement(problem);
   return (
     <>
       <TextInput
@@ -28,7 +30,7 @@ export function NameField({ ref, name, problem, onChange }: NameFieldProps) {
         style={[styles.field, !!problem && styles.refused]}
       />
       {problem && (
-        <Copy variant="label" role="alert" aria-live="polite" color={tones.wrong.strong}>
+        <Copy variant="label" role="alert" color={tones.wrong.strong}>
           {problem}
         </Copy>
       )}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLockout } from '@/hooks/useLockout';
 import { useStrings } from '@/hooks/useStrings';
 import { parentCheckStrings } from '@/i18n/parentCheck';
@@ -12,6 +13,11 @@ export function MultiplicationStep({ onSolve }: { onSolve: () => void }) {
   const { isLocked, error, recordFailure } = useLockout(strings.wrong);
   const [factors, setFactors] = useState(() => nextFactors());
   const [digits, setDigits] = useState('');
+  const problem = factors.join(' × ');
+  useAnnouncement(
+    isLocked ? error : `${error ?? strings.instruction} ${problem}`,
+    isLocked ? null : problem
+  );
 
   function submitAnswer() {
     if (Number(digits) === productOf(factors)) return onSolve();
@@ -24,7 +30,7 @@ export function MultiplicationStep({ onSolve }: { onSolve: () => void }) {
     <>
       <KeypadPrompt prompt={strings.instruction} error={error} />
       <Copy variant="display" testID="problem" maxFontSizeMultiplier={1.2} centered>
-        {factors.join(' × ')} = {digits || '?'}
+        {problem} = {digits || '?'}
       </Copy>
       <Keypad
         value={digits}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStrings } from '@/hooks/useStrings';
 import { parentCheckStrings } from '@/i18n/parentCheck';
 import { upTo } from '@/services/collections';
@@ -20,6 +21,11 @@ interface PinInputProps {
 export function PinInput({ prompt, error, disabled = false, onSubmit }: PinInputProps) {
   const { digitsEntered } = useStrings(parentCheckStrings);
   const [digits, setDigits] = useState('');
+  // `error` is not the trigger, because the lockout message changes every second.
+  useAnnouncement(
+    digits ? digitsEntered(digits.length, PIN_LENGTH) : (error ?? prompt),
+    disabled ? null : digits
+  );
   return (
     <>
       <KeypadPrompt prompt={prompt} error={error} />

@@ -10,6 +10,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePlanDateFormatter } from '@/hooks/usePlanDateFormatter';
 import { useStrings } from '@/hooks/useStrings';
 import { useWindow } from '@/hooks/useWindow';
@@ -74,6 +75,7 @@ export function MonthCalendar({ today, value, onSelect }: MonthCalendarProps) {
   // On narrow phones the card extends into the page padding, to keep its cells `TARGET` wide.
   const gutter = Math.max(0, (useWindow().width - WEEK_LENGTH * TARGET) / 2);
   const marginHorizontal = Math.min(0, gutter - space.md);
+  useAnnouncement(formatDate(month, 'month'));
 
   const renderDay = (date: Date, index: number) =>
     isSameMonth(date, month) ? (
@@ -97,7 +99,7 @@ export function MonthCalendar({ today, value, onSelect }: MonthCalendarProps) {
           disabled={month <= today}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Copy variant="heading" aria-live="polite" centered style={grow}>
+        <Copy variant="heading" centered style={grow}>
           {formatDate(month, 'month')}
         </Copy>
         <RoundButton

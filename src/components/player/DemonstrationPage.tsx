@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useReadsAloud } from '@/hooks/useLearner';
 import { usePonderoo } from '@/hooks/usePonderoo';
 import { useLanguage, useStrings } from '@/hooks/useStrings';
@@ -33,6 +34,7 @@ export function DemonstrationPage({ question, onEnd }: { question: Question; onE
   ];
   const scene = scenes[step ?? 0]!;
   const tapping = scene === scenes[scenes.length - 1];
+  useAnnouncement(readsAloud ? null : scene.text);
 
   const start = useEffectEvent(async () => {
     const beats = scenes.map(({ text }, at) => ({ text, step: at }));
@@ -50,7 +52,7 @@ export function DemonstrationPage({ question, onEnd }: { question: Question; onE
       prompt={
         <Row>
           <Art source={mascotFiles.pondering} size={68} />
-          <Copy variant="strong" aria-live="polite" testID="step" style={grow}>
+          <Copy variant="strong" testID="step" style={grow}>
             {scene.text}
           </Copy>
         </Row>

@@ -1,5 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStrings } from '@/hooks/useStrings';
 import { playerStrings } from '@/i18n/player';
 import { space } from '@/theme';
@@ -7,6 +8,7 @@ import { Copy, PillButton } from '../primitives';
 
 export function HintPanel({ hint, onAsk }: { hint: string | null; onAsk: () => void }) {
   const strings = useStrings(playerStrings);
+  useAnnouncement(hint);
   return (
     <ScrollView nestedScrollEnabled contentContainerStyle={styles.panel}>
       <PillButton
@@ -16,7 +18,7 @@ export function HintPanel({ hint, onAsk }: { hint: string | null; onAsk: () => v
         onPress={onAsk}
         style={styles.button}
       />
-      <Copy aria-live="polite" testID="hint" centered>
+      <Copy testID="hint" centered>
         {hint}
       </Copy>
     </ScrollView>

@@ -40,7 +40,7 @@ export function LessonText({ lesson, roomy }: { lesson: Lesson; roomy: boolean }
   return (
     <>
       {step !== null && (
-        <Copy variant="strong" aria-live="polite" testID="step">
+        <Copy variant="strong" testID="step">
           {steps[step]!.text}
         </Copy>
       )}

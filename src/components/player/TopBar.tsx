@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePonderoo } from '@/hooks/usePonderoo';
 import { useStrings } from '@/hooks/useStrings';
 import { useWindow } from '@/hooks/useWindow';
@@ -26,6 +27,7 @@ export const TopBar = memo(function TopBar({ onLeave }: { onLeave: () => void })
       return { at, total: battery.length, area: items[position]!.question.area, form, timed };
     })
   );
+  useAnnouncement(strings.progress(at, total));
 
   return (
     <Row style={[styles.bar, tablet && styles.tablet]}>

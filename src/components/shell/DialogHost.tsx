@@ -98,7 +98,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
           supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
           onRequestClose={close}
         >
-          <View style={styles.stage}>
+          <View style={styles.stage} onAccessibilityEscape={close}>
             <View
               style={styles.scrim}
               onStartShouldSetResponder={() => true}
