@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@/i18n/language';
 import { explanationOf, keyOf } from '@/services/bank/question';
+import { inChunks } from '@/services/collections';
 import { describeTile, drawTile, layOutStem } from '@/services/figures';
 import { readHighlights } from '@/services/figures/highlights';
 import { GAP } from '@/services/figures/types';
@@ -148,4 +149,16 @@ test.each([
   expect(LANGUAGES.map((language) => wordSentence('quantitative', phrase, language))).toEqual(
     expected
   );
+});
+
+test('matching amounts are aligned in every column or in none', () => {
+  const partlyAligned = readShipped('quantitative').filter((question) => {
+    const [kind, ...tiles] = question.stemImage.replace('?', keyOf(question).image).split('|');
+    if (kind !== 'shelves') return false;
+    const amounts = tiles.map((tile) => tile.split(':')[1]);
+    const [upper, lower] = inChunks(amounts, amounts.length / 2);
+    const alignedCount = upper.filter((amount, index) => amount === lower[index]).length;
+    return alignedCount > 0 && alignedCount < upper.length;
+  });
+  expect(partlyAligned).toEqual([]);
 });

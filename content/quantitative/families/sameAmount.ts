@@ -90,7 +90,9 @@ const partners = (count: number, looks: Looks): Rule => ({
   shownAs: [twoLooks('shelves', looks)],
   invent(dice) {
     const upper = differentNumbers(dice, count, 1, dice.pick([6, 10]));
-    const lower = dice.shuffle(upper);
+    // A rotation aligns all columns or none. One aligned column would suggest matching by column.
+    const offset = dice.between(0, count - 1);
+    const lower = [...upper.slice(offset), ...upper.slice(0, offset)];
     const [numbers, gap] = [[...upper, ...lower], dice.between(count, 2 * count - 1)];
     return {
       numbers,
