@@ -48,13 +48,14 @@ const DEFAULT_TAP_WEIGHT = 10;
 const TAP_WEIGHTS = new Map(
   LANGUAGES.flatMap((language): [string, number][] => [
     [playerStrings[language].next, 120],
-    [commonStrings[language].parentArea, 20],
+    [commonStrings[language].parentArea, 30],
+    [playerStrings[language].finish, 30],
     [learnerStrings[language].save, 20],
     [commonStrings[language].back, 5],
     [commonStrings[language].listen, 2],
     [homeStrings[language].switchLearner, 3],
     [learnerStrings[language].remove, 2],
-    [playerStrings[language].leave, 1],
+    [playerStrings[language].leave, 3],
   ])
 );
 
@@ -148,7 +149,7 @@ export class Monkey {
 
   private async tapControl(state: ScreenState) {
     const hasKeypad = !!state.problem || !!findControl(state, listKeypadLabels('erase'));
-    if (hasKeypad && this.random.between(1, 4) > 1) return this.submitKeypad(state);
+    if (hasKeypad && this.random.between(1, 5) > 1) return this.submitKeypad(state);
 
     const control = this.pickControl(state);
     const clickCount = this.random.between(1, 10) === 1 ? 2 : 1;

@@ -3,11 +3,12 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useState } from 'react';
 import { ParentChallenge } from '@/components/parentCheck';
-import { Notice, Page, PillButton } from '@/components/primitives';
+import { Copy, Notice, Page, PillButton } from '@/components/primitives';
 import { DialogContext, useDialog } from '@/hooks/useDialog';
 import { usePonderooStore } from '@/hooks/usePonderoo';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/i18n/common';
+import { parentCheckStrings } from '@/i18n/parentCheck';
 import { troubleStrings } from '@/i18n/trouble';
 import type { StorageFault } from '@/services/storage/database';
 
@@ -20,6 +21,7 @@ export function TroubleScreen({ fault, onRetry }: TroubleScreenProps) {
   const store = usePonderooStore();
   const strings = useStrings(troubleStrings);
   const { cancel } = useStrings(commonStrings);
+  const { title: parentCheckTitle } = useStrings(parentCheckStrings);
   const dialog = useDialog();
   const presentDialog = use(DialogContext);
   const [checking, setChecking] = useState(false);
@@ -47,6 +49,9 @@ export function TroubleScreen({ fault, onRetry }: TroubleScreenProps) {
 
   return checking ? (
     <Page centered>
+      <Copy variant="title" role="heading" centered>
+        {parentCheckTitle}
+      </Copy>
       <ParentChallenge onPass={confirmAfresh} />
       <PillButton label={cancel} icon={X} look="soft" onPress={() => setChecking(false)} />
     </Page>

@@ -1,4 +1,4 @@
-import { dumpTables, flushWrites, launchHousehold, waitForState } from './harness';
+import { dumpTables, failNextCommit, flushWrites, launchHousehold, waitForState } from './harness';
 import { answerItem, HOUSEHOLD_STEPS, REHEARSAL_STEPS } from './writeSteps';
 
 const STEPS = [...REHEARSAL_STEPS, ...HOUSEHOLD_STEPS];
@@ -24,14 +24,6 @@ function failStatement(file, failingIndex) {
   let index = 0;
   file.beforeStatement = () => {
     if (index++ === failingIndex) throw new Error('disk I/O error');
-  };
-}
-
-function failNextCommit(file) {
-  file.beforeStatement = (statement) => {
-    if (statement !== 'COMMIT') return;
-    file.beforeStatement = () => {};
-    throw new Error('database or disk is full');
   };
 }
 

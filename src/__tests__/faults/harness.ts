@@ -54,6 +54,14 @@ export async function launchHousehold() {
 /** The in-memory database resolves in microtasks, so one macrotask drains every pending write. */
 export const flushWrites = () => new Promise(setImmediate);
 
+export function failNextCommit(file) {
+  file.beforeStatement = (statement) => {
+    if (statement !== 'COMMIT') return;
+    file.beforeStatement = () => {};
+    throw new Error('database or disk is full');
+  };
+}
+
 /** Blocks the next COMMIT forever, as a killed process would. Resolves when it is reached. */
 export function suspendAtCommit(file) {
   return new Promise((resolve) => {

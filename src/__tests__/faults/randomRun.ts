@@ -9,7 +9,7 @@ import { recountOpenMistakes, recountSkills, SessionModel } from './sessionModel
 
 export const GRADES = ['K', '2', '4'];
 
-const MAX_UNSAVED_SECONDS = 4;
+const ALLOWED_UNSAVED_SECONDS = [0, 1, 2, 3, 4];
 
 /** Applies each command to both the real store and the reference model. Needs Jest's fake timers. */
 export class RandomRun {
@@ -143,23 +143,30 @@ export class RandomRun {
   async launchApp() {
     Object.assign(this, { current: null, stopClock: null, inForeground: true });
     this.store = await launchStore(this.device);
+    // No write should fail. Declining the retry turns a failure into a mismatch instead of a hang.
+    this.store.subscribe(({ failedWrite }, previous) => {
+      if (!previous.failedWrite) failedWrite?.decide(false);
+    });
   }
 
   /** Kills the app with no chance to save, so the seconds since the last save are given back. */
   async restartApp() {
     await flushWrites();
     jest.clearAllTimers();
-    const interrupted = this.current;
+    this.assertTimeIsSaved();
+    if (this.current) this.current.remainingSeconds = this.readStoredSeconds();
     await this.launchApp();
-    if (!interrupted?.remainingSeconds) return;
-    const [{ remainingSeconds }] = this.device.database.rows(
-      'SELECT remainingSeconds FROM sessions WHERE id = ?',
-      [interrupted.id]
-    );
-    const unsavedSeconds = remainingSeconds - interrupted.remainingSeconds;
-    expect(unsavedSeconds).toBeGreaterThanOrEqual(0);
-    expect(unsavedSeconds).toBeLessThanOrEqual(MAX_UNSAVED_SECONDS);
-    interrupted.remainingSeconds = remainingSeconds;
+  }
+
+  readStoredSeconds() {
+    const query = 'SELECT remainingSeconds FROM sessions WHERE id = ?';
+    return this.device.database.rows(query, [this.current.id])[0].remainingSeconds;
+  }
+
+  assertTimeIsSaved() {
+    if (!this.current?.remainingSeconds) return;
+    const unsavedSeconds = this.readStoredSeconds() - this.current.remainingSeconds;
+    expect(ALLOWED_UNSAVED_SECONDS).toContain(unsavedSeconds);
   }
 
   /** Every answer, mark, verdict and end time is stored, under the learner who made it. */

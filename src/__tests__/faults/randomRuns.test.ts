@@ -68,7 +68,9 @@ test('after 1,000 random runs, storage and Reports match the reference model', a
       if (needsSession && !run.current) continue;
       await run[method](parameters);
       // Without the flush, the next command races this one's write.
-      if (awaitsWrite) await flushWrites();
+      if (!awaitsWrite) continue;
+      await flushWrites();
+      run.assertTimeIsSaved();
     }
     await run.restartApp();
 

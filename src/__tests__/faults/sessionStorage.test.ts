@@ -23,6 +23,17 @@ test('resuming from a stale read does not overwrite a saved answer', async () =>
   ]);
 });
 
+test('a session that a newer one replaced cannot be resumed from a stale read', async () => {
+  const { store } = await launchHousehold();
+  await store.getState().beginSession(learner, REHEARSAL);
+  const staleSession = await readStoredSession(store);
+  await store.getState().beginSession(learner, { type: 'quick' });
+
+  store.getState().resumeSession(staleSession);
+
+  expect(store.getState().session.type).toBe('quick');
+});
+
 test('Retry with no mistakes leaves the open session open', async () => {
   const { store } = await launchHousehold();
   await store.getState().beginSession(learner, REHEARSAL);

@@ -56,6 +56,10 @@ const LEARNERS = [
 
 const createRehearsal = (areas, form, timed) => ({ type: 'rehearsal', areas, form, timed });
 
+/** The same question ids with other text, as after an app update. */
+const getRevisedQuestions = (grade, area) =>
+  shippedBank(grade, area).map((question) => ({ ...question, explanationEn: 'Revised.' }));
+
 const CLOSED_SESSIONS = [
   ...AREAS.map((area) => ({ request: { type: 'practice', area } })),
   { request: { type: 'practice', area: 'verbal', skill: shippedBank('2', 'verbal')[0].skill } },
@@ -63,7 +67,7 @@ const CLOSED_SESSIONS = [
   { request: { type: 'retry' } },
   { request: { type: 'quick' }, abandoned: true },
   { request: createRehearsal(AREAS, 'A', true), blankCount: 3 },
-  { request: createRehearsal(['verbal'], 'A', false) },
+  { request: createRehearsal(['verbal'], 'A', false), bank: getRevisedQuestions },
   { request: createRehearsal(['nonverbal'], 'B', false) },
   { request: createRehearsal(['quantitative'], 'B', true), abandoned: true },
 ];
@@ -110,14 +114,8 @@ async function populateDatabase(sql) {
   await claimKeychain(sql);
   for (const learner of LEARNERS) await putLearner(sql, learner);
 
-  for (const sample of CLOSED_SESSIONS) {
-    const session = await composeSession(
-      sql,
-      shippedBank,
-      LEARNERS[0],
-      sample.request,
-      takeStartTime()
-    );
+  for (const { bank = shippedBank, ...sample } of CLOSED_SESSIONS) {
+    const session = await composeSession(sql, bank, LEARNERS[0], sample.request, takeStartTime());
     await playToEnd(sql, session, sample);
   }
   await addCoveringSessions(sql, LEARNERS[2]);

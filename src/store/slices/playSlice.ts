@@ -26,6 +26,7 @@ export interface PlaySlice {
   /** The session whose countdown is hidden. It is store state so that it outlasts a Break. */
   hiddenCountdownSessionId: string | null;
   setCountdownHidden(hidden: boolean): void;
+  isStartingSession: boolean;
   /** Abandons any open session and starts one. Gives the areas that are new to the learner. */
   beginSession(learner: Learner, request: SessionRequest): Promise<{ newAreas: Area[] } | null>;
   resumeSession(session: Session): void;
@@ -72,8 +73,26 @@ export const playSlice: Slice<PlaySlice, StorageSlice & BankSlice> = (set, get) 
     return (saving = saving.then(catchUp));
   }
 
+  async function createSession(learner: Learner, request: SessionRequest) {
+    const bank = await get().loadBank();
+    if (!bank) return null;
+    const stored = await get().write(async (sql) => {
+      // An empty Retry starts nothing, so it must not abandon the open session.
+      if (request.type === 'retry' && (await countOpenMistakes(sql, learner.id)) === 0) return null;
+      const moment = now().toISOString();
+      const open = await readOpenSession(sql, learner.id);
+      if (open) await saveProgress(sql, open, advance(open, { type: 'quit' }, moment), moment);
+      const session = await composeSession(sql, bank, learner, request, now());
+      return session && { session, newAreas: await readNewAreas(sql, session) };
+    });
+    if (!stored?.result) return null;
+    get().resumeSession(stored.result.session);
+    return stored.result;
+  }
+
   return {
     session: null,
+    isStartingSession: false,
     savedSession: null,
     unspentSeconds: 0,
     hiddenCountdownSessionId: null,
@@ -82,28 +101,16 @@ export const playSlice: Slice<PlaySlice, StorageSlice & BankSlice> = (set, get) 
     send: apply,
 
     async beginSession(learner, request) {
-      const bank = await get().loadBank();
-      if (!bank) return null;
-      // A pending save that ran after this transaction would reopen the abandoned session.
-      await saving;
-      const stored = await get().write(async (sql) => {
-        // An empty Retry starts nothing, so it must not abandon the open session.
-        if (request.type === 'retry' && (await countOpenMistakes(sql, learner.id)) === 0)
-          return null;
-        const moment = now().toISOString();
-        const open = await readOpenSession(sql, learner.id);
-        if (open) await saveProgress(sql, open, advance(open, { type: 'quit' }, moment), moment);
-        const session = await composeSession(sql, bank, learner, request, now());
-        return session && { session, newAreas: await readNewAreas(sql, session) };
-      });
-      if (!stored?.result) return null;
-      get().resumeSession(stored.result.session);
-      return stored.result;
+      set({ isStartingSession: true });
+      const created = await createSession(learner, request);
+      set({ isStartingSession: false });
+      return created;
     },
 
     resumeSession(session) {
-      // `session` may have been read before the last save committed. The store's copy is never older.
-      if (session.id === get().session?.id) return;
+      // `session` may have been read before its last save, or before a newer session replaced it.
+      const current = get().session;
+      if (current?.profileId === session.profileId && current.ordinal >= session.ordinal) return;
       stopwatch.clear();
       set({ session, savedSession: session, unspentSeconds: 0 });
     },
