@@ -36,9 +36,10 @@ async function expectFormColumn(family: Family, session: SessionRow, area: Area)
 const openLatestRehearsal = (family: Family) =>
   family.tap(family.button(/^Rehearsal detail/).first());
 
-test.describe('Rehearsal detail', () => {
-  test('Form A is beside Form B, and every figure equals a recount', async ({ family }) => {
-    await openSampleSection(family, 'Session History');
+test('every figure of a rehearsal detail equals a recount', async ({ family }) => {
+  await openSampleSection(family, 'Session History');
+
+  await test.step('Form A is beside Form B', async () => {
     const sessions = await selectSampleLearner(family, 'Sofía');
     const formA = sessions.find(({ form }) => form === 'A')!;
     const formB = sessions.find(({ form }) => form === 'B')!;
@@ -51,8 +52,7 @@ test.describe('Rehearsal detail', () => {
     }
   });
 
-  test('a form that has not been taken has no figures', async ({ family }) => {
-    await openSampleSection(family, 'Session History');
+  await test.step('a form that has not been taken has no figures', async () => {
     const formA = (await selectSampleLearner(family, 'Leo')).find(({ form }) => form === 'A')!;
     await openLatestRehearsal(family);
 

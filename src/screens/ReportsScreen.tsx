@@ -12,6 +12,8 @@ import { reportStrings } from '@/i18n/reports';
 import type { Learner } from '@/services/learners';
 import { readGradeReports } from '@/services/reports/gradeReport';
 
+const MIN_HEADER_SWITCH_WIDTH = 900;
+
 function LearnerReport({ learner }: { learner: Learner }) {
   const strings = useStrings(reportStrings);
   const common = useStrings(commonStrings);
@@ -42,7 +44,8 @@ function LearnerReport({ learner }: { learner: Learner }) {
 export function ReportsScreen() {
   const { reports: title } = useStrings(parentAreaStrings);
   const { learner, choose } = useReportedLearner();
-  const { tablet } = useWindow();
+  const { tablet, width, fontScale } = useWindow();
+  const isSwitchInHeader = tablet && width >= MIN_HEADER_SWITCH_WIDTH * fontScale;
   if (!learner) return <NoLearnersPage title={title} />;
 
   const learnerSwitch = <LearnerSwitch learner={learner} onChoose={choose} />;
@@ -50,9 +53,9 @@ export function ReportsScreen() {
     <Page
       title={title}
       wide
-      header={tablet && <View style={styles.headerSwitch}>{learnerSwitch}</View>}
+      header={isSwitchInHeader && <View style={styles.headerSwitch}>{learnerSwitch}</View>}
     >
-      {!tablet && learnerSwitch}
+      {!isSwitchInHeader && learnerSwitch}
       {/* The key resets the selected grade when the learner changes. */}
       <LearnerReport key={learner.id} learner={learner} />
     </Page>

@@ -1,11 +1,13 @@
 import { newLearnerDetails } from '@/services/learners';
-import { readGradeReports } from '@/services/reports/gradeReport';
 import { composeSession } from '@/services/selection/compose';
 import { advance } from '@/services/session/machine';
 import { batteryOf, isOpen } from '@/services/session/reading';
 import { openDatabase } from '@/services/storage/database';
+import { readRecentSessions } from '@/services/storage/history';
 import { putLearner } from '@/services/storage/household';
+import { readWeekTallies } from '@/services/storage/reportQueries';
 import { saveProgress } from '@/services/storage/sessions';
+import { readSkillTallies } from '@/services/storage/tallies';
 import { memoryDatabase } from '../support/memoryDatabase';
 import { shippedBank } from '../support/shippedBank';
 
@@ -70,10 +72,13 @@ export async function createFixture() {
     return session;
   }
 
-  async function readReport() {
-    const reports = await database.read((sql) => readGradeReports(sql, learner));
-    return reports.find(({ grade }) => grade === learner.grade);
-  }
+  /** Everything that Reports shows for `learner`'s current grade. */
+  const readReport = () =>
+    database.read(async (sql) => ({
+      skills: await readSkillTallies(sql, learner.id, learner.grade),
+      weeks: await readWeekTallies(sql, learner.id, learner.grade),
+      recentSessions: await readRecentSessions(sql, learner.id, learner.grade),
+    }));
 
   return { file, database, learner, sibling, runSession, readReport };
 }

@@ -1,5 +1,6 @@
 import { readGradeReports } from '@/services/reports/gradeReport';
-import { readHistoryPage } from '@/services/storage/history';
+import { readHistoryPage, readRecentSessions } from '@/services/storage/history';
+import { readWeekTallies } from '@/services/storage/reportQueries';
 import { createFixture } from './fixture';
 
 /** The steps of SQLite's query plan for every statement that `readData` runs. */
@@ -17,8 +18,14 @@ async function explainQueries(readData) {
   return steps;
 }
 
+async function readReportsData(sql, learner) {
+  await readGradeReports(sql, learner);
+  await readRecentSessions(sql, learner.id, learner.grade);
+  await readWeekTallies(sql, learner.id, learner.grade);
+}
+
 describe.each([
-  ['Reports', readGradeReports],
+  ['Reports', readReportsData],
   ['History', (sql, learner) => readHistoryPage(sql, learner.id)],
 ])('opening %s', (_screen, readData) => {
   test('reads answers by session id only', async () => {

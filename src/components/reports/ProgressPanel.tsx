@@ -1,13 +1,16 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStored } from '@/hooks/useStored';
 import { useStrings } from '@/hooks/useStrings';
 import { useWindow } from '@/hooks/useWindow';
 import { reportStrings } from '@/i18n/reports';
-import { AREAS } from '@/services/bank/vocabulary';
-import { hasTrend, MIN_TREND_WEEKS, type WeekTally } from '@/services/reports/progress';
+import { AREAS, type Grade } from '@/services/bank/vocabulary';
+import { hasTrend, MIN_TREND_WEEKS } from '@/services/reports/progress';
 import { MIN_ATTEMPTS } from '@/services/reports/tally';
+import { readWeekTallies } from '@/services/storage/reportQueries';
 import { space } from '@/theme';
-import { Panel, Row, share } from '../primitives';
+import { Loading, Panel, Row, share } from '../primitives';
 import { AreaHeading } from './AreaHeading';
 import { HelpText } from './HelpText';
 import { TrendChart } from './TrendChart';
@@ -15,9 +18,14 @@ import { WeekTable } from './WeekTable';
 
 const MIN_COLUMN_WIDTH = 210;
 
-export function ProgressPanel({ weeks }: { weeks: WeekTally[] }) {
+export function ProgressPanel({ learnerId, grade }: { learnerId: string; grade: Grade }) {
   const strings = useStrings(reportStrings);
   const { tablet, fontScale } = useWindow();
+  const weeks = useStored(
+    useCallback((sql) => readWeekTallies(sql, learnerId, grade), [learnerId, grade])
+  );
+  if (!weeks) return <Loading />;
+
   const flexBasis = tablet ? MIN_COLUMN_WIDTH * fontScale : '100%';
   return (
     <Panel title={strings.progress} icon={ChartLine} testID="weekly-progress">

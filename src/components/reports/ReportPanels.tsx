@@ -18,17 +18,14 @@ export function ReportPanels({ learner, report }: { learner: Learner; report: Gr
   const stack = useStack();
   const { tablet } = useWindow();
   const { start } = useSessionStart(learner);
-  const { grade, skills, weeks, recentSessions } = report;
+  const { grade, skills } = report;
 
   const openSkill = ({ area, skill }: SkillTally) =>
     stack.navigate('Skill', { learnerId: learner.id, grade, area, skill });
   const practiceSkill = ({ area, skill }: SkillTally) => start({ type: 'practice', area, skill });
   const recentPanel = (
     <DeferredContent>
-      <RecentSessions
-        sessions={recentSessions}
-        onOpenHistory={() => stack.navigate('History', { learnerId: learner.id })}
-      />
+      <RecentSessions learnerId={learner.id} grade={grade} />
     </DeferredContent>
   );
   const columnStyle = [styles.stack, tablet && styles.tabletColumn];
@@ -53,7 +50,7 @@ export function ReportPanels({ learner, report }: { learner: Learner; report: Gr
         </View>
       </View>
       <DeferredContent>
-        <ProgressPanel weeks={weeks} />
+        <ProgressPanel learnerId={learner.id} grade={grade} />
       </DeferredContent>
     </>
   );

@@ -16,6 +16,8 @@ export interface CompletedSession extends SessionHead, ItemCounts {
 type CompletedSessionRow = SessionRow & ItemCounts & { retakenAreas: string };
 
 export const HISTORY_PAGE_SIZE = 20;
+const RECENT_SESSION_COUNT = 3;
+const MAX_ORDINAL = 2 ** 31 - 1;
 
 /** The subqueries are evaluated only for the rows that the caller's LIMIT keeps. */
 const SELECT_COMPLETED = `
@@ -44,23 +46,18 @@ function parseRow(row: CompletedSessionRow): CompletedSession {
 }
 
 /** The completed sessions of every grade with `ordinal` < `beforeOrdinal`, newest first. */
-export async function readHistoryPage(
-  sql: Sql,
-  profileId: string,
-  beforeOrdinal: number | null = null
-) {
+export async function readHistoryPage(sql: Sql, profileId: string, beforeOrdinal = MAX_ORDINAL) {
   const rows = await sql.all<CompletedSessionRow>(
-    `${SELECT_COMPLETED} AND profileId = ? AND ordinal < coalesce(?, ${Number.MAX_SAFE_INTEGER})
-     ORDER BY ordinal DESC LIMIT ?`,
+    `${SELECT_COMPLETED} AND profileId = ? AND ordinal < ? ORDER BY ordinal DESC LIMIT ?`,
     [profileId, beforeOrdinal, HISTORY_PAGE_SIZE]
   );
   return rows.map(parseRow);
 }
 
-export async function readRecentSessions(sql: Sql, profileId: string, grade: Grade, limit: number) {
+export async function readRecentSessions(sql: Sql, profileId: string, grade: Grade) {
   const rows = await sql.all<CompletedSessionRow>(
     `${SELECT_COMPLETED} AND profileId = ? AND grade = ? ORDER BY ordinal DESC LIMIT ?`,
-    [profileId, grade, limit]
+    [profileId, grade, RECENT_SESSION_COUNT]
   );
   return rows.map(parseRow);
 }

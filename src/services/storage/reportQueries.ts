@@ -1,7 +1,7 @@
 import type { Sql } from '@/device/database';
 import type { Area, Grade } from '../bank/vocabulary';
 import type { WeekTally } from '../reports/progress';
-import type { Tally } from '../reports/tally';
+import type { SkillTally, Tally } from '../reports/tally';
 
 export interface RecurringSlip {
   /** A key of the area's slip wording. */
@@ -16,26 +16,25 @@ export interface SkillQuery {
   skill: string;
 }
 
+const MAX_WEEK_COUNT = 8;
 const MIN_SLIP_OCCURRENCES = 2;
 
-/** The grades in which the learner has completed a session. */
-export async function readPracticedGrades(sql: Sql, profileId: string) {
-  const rows = await sql.all<{ grade: Grade }>(
-    'SELECT DISTINCT grade FROM skillTallies WHERE profileId = ?',
+export const readSkillTalliesOfAllGrades = (sql: Sql, profileId: string) =>
+  sql.all<SkillTally & { grade: Grade }>(
+    `SELECT grade, area, skill, attempted, correct, blank FROM skillTallies
+     WHERE profileId = ? ORDER BY grade, area, skill`,
     [profileId]
   );
-  return rows.map(({ grade }) => grade);
-}
 
-/** The tallies of the latest `weekCount` weeks that have first tries, oldest first. */
-export const readWeekTallies = (sql: Sql, profileId: string, grade: Grade, weekCount: number) =>
+/** The tallies of the latest `MAX_WEEK_COUNT` weeks that have first tries, oldest first. */
+export const readWeekTallies = (sql: Sql, profileId: string, grade: Grade) =>
   sql.all<WeekTally>(
     `SELECT weekStart, area, attempted, correct, difficultySum FROM weekTallies
      WHERE profileId = ? AND grade = ? AND weekStart IN (
        SELECT DISTINCT weekStart FROM weekTallies WHERE profileId = ? AND grade = ?
        ORDER BY weekStart DESC LIMIT ?)
      ORDER BY weekStart`,
-    [profileId, grade, profileId, grade, weekCount]
+    [profileId, grade, profileId, grade, MAX_WEEK_COUNT]
   );
 
 /** The skill's most frequent slip, or null if no slip has recurred. */
