@@ -47,9 +47,9 @@ export function BreakScreen() {
         title={strings.breakTitle}
         detail={strings.breakDetail}
       />
-      <Row style={[styles.next, { backgroundColor: tones[area].tint }]}>
+      <Row wrap style={[styles.next, { backgroundColor: tones[area].tint }]}>
         <AreaEmblem area={area} size={44} />
-        <Copy variant="strong" color={tones[area].strong}>
+        <Copy variant="strong" color={tones[area].strong} centered>
           {strings.upNext(areas[area])}
         </Copy>
       </Row>
@@ -60,6 +60,7 @@ export function BreakScreen() {
 const styles = StyleSheet.create({
   next: {
     alignSelf: 'center',
+    justifyContent: 'center',
     maxWidth: '100%',
     gap: space.snug,
     padding: space.md,

@@ -36,9 +36,13 @@ export function LearnerHomeScreen({ navigation }: ScreenProps<'Home'>) {
   const learner = useLearner();
   const today = useToday();
   const { start, resume } = useSessionStart(learner);
-  const { tablet, height } = useWindow();
+  const { tablet, height, fitsTwoColumns } = useWindow();
   const isCompact = !tablet && height < COMPACT_HEIGHT;
-  const linkStyle = [tablet ? styles.halfWidth : styles.fullWidth, isCompact && styles.compactCard];
+  const linkStyle = [
+    fitsTwoColumns ? styles.halfWidth : styles.fullWidth,
+    tablet && { minHeight: height * 0.11 },
+    isCompact && styles.compactCard,
+  ];
   const bannerStyle = [styles.banner, isCompact && styles.compactCard];
   const testDate = learner.testDate ? parseTestDate(learner.testDate) : null;
   const hasPlan = testDate !== null && testDate >= today;

@@ -7,13 +7,13 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { AppLanguageChoices } from '@/components/learners';
 import {
+  AdaptiveRow,
   Copy,
   grow,
   Page,
   Panel,
   PillButton,
   RoundButton,
-  Row,
   Toggle,
 } from '@/components/primitives';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -66,13 +66,14 @@ export function SettingsScreen() {
         />
       </Panel>
       <Panel title={strings.voice} icon={Volume2}>
-        <Row>
-          <RoundButton label={strings.slower} icon={Turtle} {...rateButton(-1)} />
+        <AdaptiveRow
+          leading={<RoundButton label={strings.slower} icon={Turtle} {...rateButton(-1)} />}
+          trailing={<RoundButton label={strings.faster} icon={Rabbit} {...rateButton(1)} />}
+        >
           <Copy centered style={grow}>
             {rateText}
           </Copy>
-          <RoundButton label={strings.faster} icon={Rabbit} {...rateButton(1)} />
-        </Row>
+        </AdaptiveRow>
         <PillButton
           label={strings.testVoice}
           icon={Volume2}

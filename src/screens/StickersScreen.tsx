@@ -5,6 +5,7 @@ import { useCompletedCount } from '@/hooks/useCompletedCount';
 import { useLearner } from '@/hooks/useLearner';
 import { useStrings } from '@/hooks/useStrings';
 import { useReadAloud } from '@/hooks/useVoice';
+import { useWindow } from '@/hooks/useWindow';
 import { homeStrings } from '@/i18n/home';
 import { resultsStrings } from '@/i18n/results';
 import { albumOf } from '@/services/activity/stickers';
@@ -14,6 +15,8 @@ function Album({ completed }: { completed: number }) {
   const { albumCount, albumEmpty } = useStrings(resultsStrings);
   const summary = completed > 0 ? albumCount(completed) : albumEmpty;
   const album = albumOf(useLearner().id, completed);
+  const slotSize = useWindow().tablet ? 120 : 88;
+  const slotStyle = [styles.slot, { width: slotSize, height: slotSize }];
   useReadAloud(summary);
   return (
     <>
@@ -23,10 +26,10 @@ function Album({ completed }: { completed: number }) {
       <Row wrap aria-hidden style={styles.album}>
         {album.map(({ sticker, copies }) =>
           copies === 0 ? (
-            <View key={sticker} style={[styles.slot, styles.empty]} />
+            <View key={sticker} style={[slotStyle, styles.empty]} />
           ) : (
-            <View key={sticker} testID="sticker" style={[styles.slot, styles.filled]}>
-              <Art source={stickerFiles[sticker]} size={64} />
+            <View key={sticker} testID="sticker" style={[slotStyle, styles.filled]}>
+              <Art source={stickerFiles[sticker]} size={slotSize * 0.73} />
               <View style={styles.copies}>{copies > 1 && <Tag label={`×${copies}`} />}</View>
             </View>
           )
@@ -49,8 +52,6 @@ export function StickersScreen() {
 const styles = StyleSheet.create({
   album: { justifyContent: 'center', gap: space.snug },
   slot: {
-    width: 88,
-    height: 88,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.xl,

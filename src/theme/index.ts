@@ -28,6 +28,22 @@ export const typeScale = {
   caption: face(fonts.regular, 12, 14),
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
+/** As in the iOS and Android type ramps, large styles grow less than body text. */
+export const maxFontScales: Record<keyof typeof typeScale, number> = {
+  display: 1.2,
+  headline: 1.4,
+  title: 1.6,
+  heading: 1.8,
+  body: MAX_FONT_SCALE,
+  strong: MAX_FONT_SCALE,
+  small: MAX_FONT_SCALE,
+  label: MAX_FONT_SCALE,
+  // Keeps two captioned options side by side in a 320 dp window.
+  caption: 1.5,
+};
+
 export const springs = {
   pop: { damping: 11, stiffness: 260, mass: 0.7 },
   settle: { damping: 16, stiffness: 170, mass: 0.9 },

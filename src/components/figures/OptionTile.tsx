@@ -9,7 +9,7 @@ import type { Option } from '@/services/bank/question';
 import type { Area } from '@/services/bank/vocabulary';
 import { captionTile, describeTile } from '@/services/figures';
 import { OPTION_BORDER, type Fit } from '@/services/figures/fit';
-import { palette, radius, space, tones } from '@/theme';
+import { palette, radius, space, TARGET, tones } from '@/theme';
 import { Arrive } from '../motion';
 import { Art, Copy, Disc } from '../primitives';
 import { TileView } from './TileView';
@@ -44,6 +44,7 @@ export const OptionTile = memo(function OptionTile(props: OptionTileProps) {
     revealed && chosen && strings.yourAnswer,
     isKey && strings.correctAnswer,
   ];
+  const minHeight = Math.max(TARGET, fit.figureSize + 2 * OPTION_BORDER) + props.captionHeight;
   const Mark = verdict === 'right' ? Check : X;
 
   return (
@@ -56,7 +57,7 @@ export const OptionTile = memo(function OptionTile(props: OptionTileProps) {
       onPress={() => onChoose?.(option.id)}
       style={({ pressed }) => [
         styles.tile,
-        { width: fit.optionWidth, minHeight: fit.optionWidth + props.captionHeight },
+        { width: fit.optionWidth, minHeight },
         revealed && styles.settled,
         tone && {
           backgroundColor: tone.tint,

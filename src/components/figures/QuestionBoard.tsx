@@ -6,20 +6,40 @@ import { playerStrings } from '@/i18n/player';
 import type { Option, Question } from '@/services/bank/question';
 import { inChunks } from '@/services/collections';
 import { captionTile, layOutStem } from '@/services/figures';
-import { BOARD_GAP, fitBoard, OPTION_GAP, type Room } from '@/services/figures/fit';
+import {
+  BESIDE_GAP,
+  BOARD_GAP,
+  fitBoard,
+  OPTION_GAP,
+  type CaptionSize,
+  type Room,
+} from '@/services/figures/fit';
 import { readHighlights } from '@/services/figures/highlights';
-import { space, typeScale } from '@/theme';
+import { maxFontScales, space, typeScale } from '@/theme';
 import { OptionTile } from './OptionTile';
 import { StemView } from './StemView';
 
 const CAPTION_LINE_LETTERS = 14;
 
+// Upper bounds in dp at a font scale of 1: a wide letter, and the longest word of any caption.
+const CAPTION_LETTER_WIDTH = 8;
+const CAPTION_WORD_WIDTH = 90;
+
+const NO_CAPTION: CaptionSize = { width: 0, height: 0 };
+
 /** Enough for either language, so that neither an answer nor the toggle moves anything. */
-function captionLines({ options }: Question): number {
+function getCaptionSize({ options }: Question, fontScale: number): CaptionSize {
   const lengths = options.flatMap(({ image }) =>
     LANGUAGES.map((language) => captionTile(image, language)?.length ?? 0)
   );
-  return Math.ceil(Math.max(...lengths) / CAPTION_LINE_LETTERS);
+  const letterCount = Math.max(...lengths);
+  if (letterCount === 0) return NO_CAPTION;
+  const scale = Math.min(fontScale, maxFontScales.caption);
+  const lineCount = Math.ceil(letterCount / CAPTION_LINE_LETTERS);
+  return {
+    width: Math.min(letterCount * CAPTION_LETTER_WIDTH, CAPTION_WORD_WIDTH) * scale + space.xs,
+    height: lineCount * typeScale.caption.lineHeight * scale + space.sm,
+  };
 }
 
 function ringOf({ stemImage, correctOptionId }: Question, option: Option, show: string | null) {
@@ -56,10 +76,9 @@ export function QuestionBoard(props: QuestionBoardProps) {
   const { fontScale } = useWindow();
   const { layout, captionHeight, fit } = useMemo(() => {
     const layout = question.stemImage ? layOutStem(question.stemImage) : null;
-    const lines = neverRevealed ? 0 : captionLines(question);
-    const captionHeight = lines && lines * typeScale.caption.lineHeight * fontScale + space.sm;
-    const fit = fitBoard(layout, question.options.length, { width, height, beside }, captionHeight);
-    return { layout, captionHeight, fit };
+    const caption = neverRevealed ? NO_CAPTION : getCaptionSize(question, fontScale);
+    const fit = fitBoard(layout, question.options.length, { width, height, beside }, caption);
+    return { layout, captionHeight: caption.height, fit };
   }, [question, width, height, beside, fontScale, neverRevealed]);
 
   const rows = inChunks(question.options, fit.columns);
@@ -106,7 +125,7 @@ export function QuestionBoard(props: QuestionBoardProps) {
 
 const styles = StyleSheet.create({
   board: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: BOARD_GAP },
-  beside: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  beside: { flexDirection: 'row', justifyContent: 'space-evenly', gap: BESIDE_GAP },
   options: { alignItems: 'center', gap: OPTION_GAP },
   row: { flexDirection: 'row', gap: OPTION_GAP },
 });

@@ -20,7 +20,7 @@ interface AreaTileProps {
 export function AreaTile({ area, answeredToday, isCompact, onPress }: AreaTileProps) {
   const { areas } = useStrings(commonStrings);
   const { today } = useStrings(homeStrings);
-  const { tablet } = useWindow();
+  const { tablet, height } = useWindow();
   const { strong, tint } = tones[area];
   const phoneEmblemSize = isCompact ? 44 : 60;
   return (
@@ -28,10 +28,10 @@ export function AreaTile({ area, answeredToday, isCompact, onPress }: AreaTilePr
       borderless
       role="button"
       onPress={() => onPress()}
-      style={[styles.tile, tablet && styles.tall, { backgroundColor: tint }]}
+      style={[styles.tile, tablet && { minHeight: height * 0.32 }, { backgroundColor: tint }]}
     >
       <>
-        <AreaEmblem area={area} size={tablet ? 104 : phoneEmblemSize} />
+        <AreaEmblem area={area} size={tablet ? height * 0.14 : phoneEmblemSize} />
         <Copy variant={tablet ? 'title' : 'label'} color={strong} style={styles.name}>
           {areas[area]}
         </Copy>
@@ -48,9 +48,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '30%',
     alignItems: 'center',
+    justifyContent: 'center',
     paddingVertical: space.snug,
     borderRadius: radius.xl,
   },
-  tall: { paddingVertical: space.lg },
   name: { marginTop: space.sm },
 });

@@ -2,6 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useLearner } from '@/hooks/useLearner';
 import { useStrings } from '@/hooks/useStrings';
+import { useWindow } from '@/hooks/useWindow';
 import { commonStrings } from '@/i18n/common';
 import { homeStrings } from '@/i18n/home';
 import { useStack } from '@/navigation/routes';
@@ -10,11 +11,15 @@ import { LearnerAvatar } from '../learners';
 import { Copy, Disc, Tag } from '../primitives';
 import { GearButton } from './GearButton';
 
+const MAX_TITLE_NAME_LENGTH = 9;
+
 export function HomeHeader() {
   const stack = useStack();
   const learner = useLearner();
   const { grade } = useStrings(commonStrings);
   const { hello, switchLearner } = useStrings(homeStrings);
+  const { tablet } = useWindow();
+  const isLongName = learner.name.length > MAX_TITLE_NAME_LENGTH;
   return (
     <>
       <Pressable
@@ -32,7 +37,11 @@ export function HomeHeader() {
       </Pressable>
       <View style={styles.greeting}>
         {/* The header does not scroll, so a long name at 200% would cover most of the screen. */}
-        <Copy variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+        <Copy
+          variant={isLongName && !tablet ? 'heading' : 'title'}
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+        >
           {hello(learner.name)}
         </Copy>
         <Tag label={grade(learner.grade)} />

@@ -11,7 +11,7 @@ import type { Battery, PlanActivity } from '@/services/plan/dailyActivity';
 import { batterySeconds } from '@/services/session/reading';
 import type { SessionRequest } from '@/services/session/types';
 import { palette, radius, space } from '@/theme';
-import { LinkCard, Row, TitledText } from '../primitives';
+import { AdaptiveRow, LinkCard, TitledText } from '../primitives';
 import { ActivityIcon } from './ActivityIcon';
 
 interface SuggestionCardProps {
@@ -67,10 +67,9 @@ export function SuggestionCard({ activity, onStart, style }: SuggestionCardProps
       );
     default:
       return (
-        <Row accessible style={[styles.message, style, styles.borderless]}>
-          {icon}
+        <AdaptiveRow accessible leading={icon} style={[styles.message, style, styles.borderless]}>
           <TitledText {...strings[activity.type]} />
-        </Row>
+        </AdaptiveRow>
       );
   }
 }

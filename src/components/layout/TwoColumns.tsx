@@ -4,12 +4,12 @@ import { useWindow } from '@/hooks/useWindow';
 import { space } from '@/theme';
 import { grow } from '../primitives';
 
-/** Places `start` beside `end` on a tablet, and above it on a phone. */
+/** Places `start` beside `end` if two columns of text fit, otherwise above it. */
 export function TwoColumns({ start, end }: { start: ReactNode; end: ReactNode }) {
-  const { tablet } = useWindow();
-  const columnStyle = [styles.stack, tablet && grow];
+  const { fitsTwoColumns } = useWindow();
+  const columnStyle = [styles.stack, fitsTwoColumns && grow];
   return (
-    <View style={[styles.stack, tablet && styles.row]}>
+    <View style={[styles.stack, fitsTwoColumns && styles.row]}>
       <View style={columnStyle}>{start}</View>
       <View style={columnStyle}>{end}</View>
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStrings } from '@/hooks/useStrings';
 import { learnerStrings } from '@/i18n/learners';
-import { palette, radius, space, tones, typeScale } from '@/theme';
+import { maxFontScales, palette, radius, space, tones, typeScale } from '@/theme';
 import { Copy } from '../primitives';
 
 interface NameFieldProps {
@@ -27,6 +27,7 @@ export function NameField({ ref, name, problem, onChange }: NameFieldProps) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
+        maxFontSizeMultiplier={maxFontScales.heading}
         style={[styles.field, !!problem && styles.refused]}
       />
       {problem && (

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useStrings } from '@/hooks/useStrings';
+import { useWindow } from '@/hooks/useWindow';
 import { parentCheckStrings } from '@/i18n/parentCheck';
-import { inChunks } from '@/services/collections';
 import { palette, radius, space, tones } from '@/theme';
 import { Copy, Row } from '../primitives';
 
@@ -20,6 +20,7 @@ interface KeypadProps {
 
 export function Keypad({ value, minLength, maxLength, disabled, onChange, onSubmit }: KeypadProps) {
   const { erase, submit } = useStrings(parentCheckStrings);
+  const { tablet, isShort } = useWindow();
   const renderKey = (
     label: string,
     content: ReactElement,
@@ -33,7 +34,12 @@ export function Keypad({ value, minLength, maxLength, disabled, onChange, onSubm
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.key, label === submit && styles.submit, isDisabled && styles.disabled]}
+      style={[
+        styles.key,
+        tablet && styles.tabletKey,
+        label === submit && styles.submit,
+        isDisabled && styles.disabled,
+      ]}
     >
       {content}
     </TouchableRipple>
@@ -47,20 +53,26 @@ export function Keypad({ value, minLength, maxLength, disabled, onChange, onSubm
       () => onChange((value + digit).slice(0, maxLength))
     );
 
-  const keys = [
-    ...[...'123456789'].map(renderDigit),
-    renderKey(erase, <Delete color={palette.text} size={26} />, () => onChange(value.slice(0, -1))),
-    renderDigit('0'),
-    renderKey(
-      submit,
-      <Check color={palette.card} size={28} strokeWidth={3} />,
-      onSubmit,
-      disabled || value.length < minLength
-    ),
-  ];
+  const renderDigits = (digits: string) => [...digits].map(renderDigit);
+  const eraseKey = renderKey(erase, <Delete color={palette.text} size={26} />, () =>
+    onChange(value.slice(0, -1))
+  );
+  const submitKey = renderKey(
+    submit,
+    <Check color={palette.card} size={28} strokeWidth={3} />,
+    onSubmit,
+    disabled || value.length < minLength
+  );
+
+  const rows = isShort
+    ? [
+        [...renderDigits('12345'), eraseKey],
+        [...renderDigits('67890'), submitKey],
+      ]
+    : [...['123', '456', '789'].map(renderDigits), [eraseKey, renderDigit('0'), submitKey]];
   return (
-    <View style={styles.keypad}>
-      {inChunks(keys, 3).map((row, index) => (
+    <View style={[styles.keypad, !isShort && styles.portrait]}>
+      {rows.map((row, index) => (
         <Row key={index}>{row}</Row>
       ))}
     </View>
@@ -68,7 +80,8 @@ export function Keypad({ value, minLength, maxLength, disabled, onChange, onSubm
 }
 
 const styles = StyleSheet.create({
-  keypad: { width: '100%', maxWidth: 380, alignSelf: 'center', gap: space.sm },
+  keypad: { width: '100%', alignSelf: 'center', gap: space.sm },
+  portrait: { maxWidth: 380 },
   key: {
     flex: 1,
     minHeight: 64,
@@ -77,6 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: palette.card,
   },
+  tabletKey: { minHeight: 80 },
   submit: { backgroundColor: tones.accent.strong },
   disabled: { opacity: 0.45 },
 });

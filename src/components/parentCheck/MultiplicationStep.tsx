@@ -29,7 +29,7 @@ export function MultiplicationStep({ onSolve }: { onSolve: () => void }) {
   return (
     <>
       <KeypadPrompt prompt={strings.instruction} error={error} />
-      <Copy variant="display" testID="problem" maxFontSizeMultiplier={1.2} centered>
+      <Copy variant="display" testID="problem" centered>
         {problem} = {digits || '?'}
       </Copy>
       <Keypad

@@ -7,7 +7,7 @@ import type { PlanActivity } from '@/services/plan/dailyActivity';
 import { skillWording } from '@/services/wording';
 import { palette, space } from '@/theme';
 import { ActivityIcon } from '../home';
-import { Copy, grow, Row } from '../primitives';
+import { AdaptiveRow, Copy, grow } from '../primitives';
 
 function describeActivity(activity: PlanActivity, language: Language) {
   const { areas, form, sessionTypes } = commonStrings[language];
@@ -36,15 +36,19 @@ interface ActivityRowProps {
 export function ActivityRow({ activity, caption, testID }: ActivityRowProps) {
   const language = useLanguage();
   return (
-    <Row accessible testID={testID} style={styles.row}>
-      <ActivityIcon activity={activity} />
+    <AdaptiveRow
+      accessible
+      testID={testID}
+      leading={<ActivityIcon activity={activity} />}
+      style={styles.row}
+    >
       <View style={grow}>
         <Copy variant="small" color={palette.quiet}>
           {caption}
         </Copy>
         <Copy variant="strong">{describeActivity(activity, language)}</Copy>
       </View>
-    </Row>
+    </AdaptiveRow>
   );
 }
 

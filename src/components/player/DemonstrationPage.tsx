@@ -5,6 +5,7 @@ import { usePonderoo } from '@/hooks/usePonderoo';
 import { useLanguage, useStrings } from '@/hooks/useStrings';
 import { useVoice } from '@/hooks/useVoice';
 import { useWalkThrough } from '@/hooks/useWalkThrough';
+import { useWindow } from '@/hooks/useWindow';
 import { setupStrings } from '@/i18n/setup';
 import { promptOf, type Question } from '@/services/bank/question';
 import { lessonOf } from '@/services/wording/lesson';
@@ -18,6 +19,7 @@ export function DemonstrationPage({ question, onEnd }: { question: Question; onE
   const language = useLanguage();
   const { tapIt } = useStrings(setupStrings);
   const { step, play } = useWalkThrough();
+  const { tablet, isNarrow } = useWindow();
   const { say } = useVoice();
   const readsAloud = useReadsAloud();
   const inForeground = usePonderoo((state) => state.inForeground);
@@ -51,8 +53,8 @@ export function DemonstrationPage({ question, onEnd }: { question: Question; onE
       metrics={metrics}
       prompt={
         <Row>
-          <Art source={mascotFiles.pondering} size={68} />
-          <Copy variant="strong" testID="step" style={grow}>
+          {!isNarrow && <Art source={mascotFiles.pondering} size={68} />}
+          <Copy variant={tablet ? 'title' : 'strong'} testID="step" style={grow}>
             {scene.text}
           </Copy>
         </Row>

@@ -19,9 +19,10 @@ interface LessonPanelProps {
 
 export function LessonPanel({ lesson, wide, onNext }: LessonPanelProps) {
   const { next } = useStrings(playerStrings);
-  const { height, tablet } = useWindow();
+  const { height, tablet, fitsTwoColumns } = useWindow();
+  const isRow = wide && fitsTwoColumns;
   return (
-    <View testID="lesson" style={[styles.panel, wide && styles.wide]}>
+    <View testID="lesson" style={[styles.panel, isRow && styles.wide]}>
       <View role="alert" style={[grow, styles.words]}>
         <LessonHeading lesson={lesson}>
           <StepDots lesson={lesson} />
@@ -30,7 +31,7 @@ export function LessonPanel({ lesson, wide, onNext }: LessonPanelProps) {
           <LessonText lesson={lesson} roomy={tablet || height >= ROOMY_HEIGHT} />
         </ScrollView>
       </View>
-      <Row wrap style={wide && styles.wideControls}>
+      <Row wrap style={isRow && styles.wideControls}>
         <LessonControls lesson={lesson} />
         <PillButton label={next} icon={ArrowRight} iconLast onPress={onNext} style={share} />
       </Row>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,6 +8,7 @@ import { useLanguage } from '@/hooks/useStrings';
 import { useWindow } from '@/hooks/useWindow';
 import { batteryOf } from '@/services/session/reading';
 import { space, TARGET } from '@/theme';
+import { grow } from '../primitives';
 import { BAR } from './metrics';
 import { QuestionChip } from './QuestionChip';
 
@@ -18,7 +19,8 @@ export function NavigatorStrip() {
   const position = usePonderoo(({ session }) => session!.position);
   const language = useLanguage();
   const turnTo = usePageTurn();
-  const { width, tablet } = useWindow();
+  const { width: windowWidth, tablet, isShort } = useWindow();
+  const [width, setWidth] = useState(windowWidth);
   const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
 
@@ -30,7 +32,7 @@ export function NavigatorStrip() {
   useEffect(() => strip.current?.scrollTo({ x, animated }), [x, animated]);
 
   return (
-    <View>
+    <View style={isShort && grow} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <ScrollView
         ref={strip}
         horizontal

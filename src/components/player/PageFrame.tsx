@@ -18,7 +18,7 @@ export function PageFrame({ questionId, metrics, prompt, board, panel }: PageFra
   return (
     <ScrollView
       testID={`question-${questionId}`}
-      showsVerticalScrollIndicator={false}
+      persistentScrollbar
       contentContainerStyle={styles.content}
     >
       {wordsBeside ? (

@@ -11,7 +11,7 @@ import type { Language } from '@/i18n/language';
 import { playerStrings } from '@/i18n/player';
 import { promptOf, type Question } from '@/services/bank/question';
 import { palette, radius, space, TARGET, tones } from '@/theme';
-import { Copy, grow, RoundButton, Row } from '../primitives';
+import { AdaptiveRow, Copy, grow, RoundButton } from '../primitives';
 
 interface PromptRowProps {
   question: Question;
@@ -30,33 +30,37 @@ export const PromptRow = memo(function PromptRow({
   const listen = useListen(language);
   const prompt = promptOf(question, language);
   const other = language === 'en' ? 'es' : 'en';
+  const listenButton = (
+    <RoundButton
+      label={common.listen}
+      icon={Volume2}
+      ink={palette.card}
+      ground={tones[question.area].strong}
+      onPress={() => void listen(prompt)}
+    />
+  );
+  const languageToggle = onLanguage && (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={readIn[other]}
+      onPress={() => onLanguage(other)}
+      style={styles.toggle}
+    >
+      <>
+        <Languages color={palette.quiet} size={16} />
+        <Copy variant="label" maxFontSizeMultiplier={1.3}>
+          {other.toUpperCase()}
+        </Copy>
+      </>
+    </TouchableRipple>
+  );
   return (
-    <Row style={styles.row}>
-      <RoundButton
-        label={common.listen}
-        icon={Volume2}
-        ink={palette.card}
-        ground={tones[question.area].strong}
-        onPress={() => void listen(prompt)}
-      />
+    <AdaptiveRow leading={listenButton} trailing={languageToggle} style={styles.row}>
       <Copy variant={tablet ? 'title' : 'strong'} role="heading" testID="prompt" style={grow}>
         {prompt}
       </Copy>
-      {onLanguage && (
-        <TouchableRipple
-          borderless
-          role="button"
-          aria-label={readIn[other]}
-          onPress={() => onLanguage(other)}
-          style={styles.toggle}
-        >
-          <>
-            <Languages color={palette.quiet} size={16} />
-            <Copy variant="label">{other.toUpperCase()}</Copy>
-          </>
-        </TouchableRipple>
-      )}
-    </Row>
+    </AdaptiveRow>
   );
 });
 

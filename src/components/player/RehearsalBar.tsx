@@ -20,11 +20,14 @@ import { Copy, grow, PillButton, Row } from '../primitives';
 import { BAR } from './metrics';
 import { QuestionChip } from './QuestionChip';
 
+const MIN_PILL_BAR_WIDTH = 700;
+
 export function RehearsalBar() {
   const strings = useStrings(playerStrings);
   const { back } = useStrings(commonStrings);
   const language = useLanguage();
-  const { tablet } = useWindow();
+  const { tablet, width, fontScale } = useWindow();
+  const usesPills = tablet && width >= MIN_PILL_BAR_WIDTH * fontScale;
   const dialog = useDialog();
   const turnTo = usePageTurn();
   const send = usePonderoo((state) => state.send);
@@ -83,7 +86,7 @@ export function RehearsalBar() {
       ],
     });
 
-  const shape = tablet
+  const shape = usesPills
     ? { style: styles.pill }
     : { size: 'stacked' as const, style: styles.stacked };
   return (
@@ -104,7 +107,7 @@ export function RehearsalBar() {
         checked={marked}
         onPress={() => void send({ type: 'mark', order, marked: !marked })}
       />
-      {tablet && <View style={grow} />}
+      {usesPills && <View style={grow} />}
       <PillButton
         {...shape}
         label={strings.finish}

@@ -14,11 +14,12 @@ import { palette, radius, space, tones } from '@/theme';
 import { Copy, grow, RoundButton, Row } from '../primitives';
 import { Countdown } from './Countdown';
 import { BAR } from './metrics';
+import { NavigatorStrip } from './NavigatorStrip';
 
 export const TopBar = memo(function TopBar({ onLeave }: { onLeave: () => void }) {
   const strings = useStrings(playerStrings);
   const common = useStrings(commonStrings);
-  const { tablet } = useWindow();
+  const { tablet, isShort } = useWindow();
   const { at, total, area, form, timed } = usePonderoo(
     useShallow(({ session }) => {
       const { position, items, form, timed } = session!;
@@ -33,7 +34,11 @@ export const TopBar = memo(function TopBar({ onLeave }: { onLeave: () => void })
     <Row style={[styles.bar, tablet && styles.tablet]}>
       <RoundButton label={strings.leave} icon={X} onPress={onLeave} />
       {form ? (
-        <Copy variant={tablet ? 'title' : 'label'} style={grow} maxFontSizeMultiplier={1.3}>
+        <Copy
+          variant={tablet ? 'title' : 'label'}
+          style={!isShort && grow}
+          maxFontSizeMultiplier={1.3}
+        >
           {[common.areas[area], common.form(form)].join(tablet ? ' · ' : '\n')}
         </Copy>
       ) : (
@@ -46,6 +51,7 @@ export const TopBar = memo(function TopBar({ onLeave }: { onLeave: () => void })
           ))}
         </View>
       )}
+      {form && isShort && <NavigatorStrip />}
       <View accessible role="img" aria-label={strings.progress(at, total)}>
         <Copy variant="strong" testID="progress" maxFontSizeMultiplier={1.3}>
           {at} / {total}

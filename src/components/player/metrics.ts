@@ -6,8 +6,8 @@ import { columnWidth, space, TARGET } from '@/theme';
 export const BAR = { top: TARGET + space.snug, strip: TARGET + space.sm, bottom: 56 + space.md };
 
 const PROMPT_HEIGHT = TARGET + space.xs;
-const SMALLEST_BOARD = 300;
-const PANEL_HEIGHT = { least: 180, most: 230, tablet: 150 };
+const MIN_BOARD_HEIGHT = { singleRow: 130, regular: 240, largeText: 320 };
+const PANEL_HEIGHT = { least: 180, most: 230, tabletLandscape: 150 };
 
 /**
  * Shares the window out between a question's prompt, board and feedback panel. It is arithmetic,
@@ -20,7 +20,7 @@ export function usePageMetrics({ stemImage }: Question, barsHeight: number, hasP
   const height = window.height - barsHeight - space.sm;
 
   // With no stem to stand beside, a tablet's pictures stand beside the words.
-  if (window.tablet && !stemImage) {
+  if (window.fitsTwoColumns && !stemImage) {
     const room = { width: width * 0.58, height: height - space.md, beside: false };
     return {
       width,
@@ -30,10 +30,20 @@ export function usePageMetrics({ stemImage }: Question, barsHeight: number, hasP
     };
   }
 
-  const phonePanel = Math.min(Math.max(height * 0.29, PANEL_HEIGHT.least), PANEL_HEIGHT.most);
-  const panelHeight = (window.tablet ? PANEL_HEIGHT.tablet : phonePanel) * window.fontScale;
+  const isLandscapeTablet = window.tablet && window.width > window.height;
+  const proportionalHeight = Math.min(
+    Math.max(height * 0.29, PANEL_HEIGHT.least),
+    PANEL_HEIGHT.most
+  );
+  const panelHeight =
+    (isLandscapeTablet ? PANEL_HEIGHT.tabletLandscape : proportionalHeight) * window.fontScale;
   const left = height - PROMPT_HEIGHT - space.sm - (hasPanel ? panelHeight + space.sm : 0);
-  const room = { width, height: Math.max(left, SMALLEST_BOARD), beside: window.tablet };
+  // The minimum grows with the text, so that a taller panel scrolls instead of shrinking the figures.
+  const minBoardHeight =
+    window.isShort && !stemImage
+      ? MIN_BOARD_HEIGHT.singleRow
+      : Math.min(MIN_BOARD_HEIGHT.regular * window.fontScale, MIN_BOARD_HEIGHT.largeText);
+  const room = { width, height: Math.max(left, minBoardHeight), beside: window.tablet };
   return { width, wordsBeside: false, room, panelHeight };
 }
 

@@ -48,7 +48,7 @@ export function Choices<Value>({ label, choices, value, onChange, style }: Choic
 const styles = StyleSheet.create({
   pill: {
     minHeight: TARGET,
-    minWidth: 80,
+    minWidth: 76,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { palette, typeScale } from '@/theme';
+import { maxFontScales, palette, typeScale } from '@/theme';
 
 interface CopyProps extends TextProps {
   variant?: keyof typeof typeScale;
@@ -16,6 +16,7 @@ export function Copy({
 }: CopyProps) {
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...rest}
       style={[variants[variant], styles.wraps, centered && styles.centered, { color }, style]}
     />

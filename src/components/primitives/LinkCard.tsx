@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { palette, radius, space } from '@/theme';
+import { AdaptiveRow } from './AdaptiveRow';
 import { IconDisc } from './IconDisc';
+import { Row } from './Row';
 import { Tag } from './Tag';
 import { TitledText } from './TitledText';
 
@@ -39,24 +41,29 @@ export function LinkCard({
       onPress={() => onPress()}
       style={[styles.card, disabled && styles.disabled, style]}
     >
-      <>
-        {icon ? <IconDisc icon={icon} /> : picture}
+      <AdaptiveRow
+        leading={icon ? <IconDisc icon={icon} /> : picture}
+        trailing={
+          <Row>
+            {!!count && <Tag label={String(count)} />}
+            <ChevronRight color={palette.text} size={22} />
+          </Row>
+        }
+        style={styles.content}
+      >
         <TitledText title={title} detail={detail} />
-        {!!count && <Tag label={String(count)} />}
-        <ChevronRight color={palette.text} size={22} />
-      </>
+      </AdaptiveRow>
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.snug,
+    justifyContent: 'center',
     padding: space.snug,
     borderRadius: radius.xl,
     backgroundColor: palette.card,
   },
+  content: { gap: space.snug },
   disabled: { opacity: 0.55 },
 });

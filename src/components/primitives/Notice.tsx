@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/hooks/useStrings';
+import { useWindow } from '@/hooks/useWindow';
 import { commonStrings } from '@/i18n/common';
 import { palette, space, tones } from '@/theme';
 import { Art, mascotFiles } from './Art';
@@ -13,9 +14,11 @@ interface NoticeProps {
 
 /** The mascot with a few words: a welcome, an empty list or an error. */
 export function Notice({ title, detail, picture = mascotFiles.pondering }: NoticeProps) {
+  const { tablet, isShort } = useWindow();
+  const phonePictureSize = isShort ? 80 : 136;
   return (
     <View style={styles.notice}>
-      <Art source={picture} size={136} />
+      <Art source={picture} size={tablet ? 220 : phonePictureSize} />
       {title && (
         <Copy variant="headline" role="heading" centered>
           {title}

@@ -24,7 +24,7 @@ function BackAndTitle({ title }: { title: string }) {
   return (
     <>
       <RoundButton label={back} icon={ArrowLeft} onPress={navigation.goBack} />
-      <Copy variant="title" role="heading" style={grow}>
+      <Copy variant="title" role="heading" maxFontSizeMultiplier={1.3} style={grow}>
         {title}
       </Copy>
     </>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from 'react-native-paper';
+import { useWindow } from '@/hooks/useWindow';
 import { palette, radius, space, tones } from '@/theme';
 import { Copy } from './Copy';
 import { Row } from './Row';
@@ -16,12 +17,13 @@ interface PanelProps {
 
 /** A flat white card, with an icon heading if it has a title. */
 export function Panel({ title, icon: Icon, children, style, testID }: PanelProps) {
+  const { isNarrow } = useWindow();
   return (
     <Card mode="contained" style={[styles.card, style]} testID={testID}>
       <View style={styles.content}>
         {title && (
           <Row>
-            {Icon && <Icon color={tones.accent.strong} size={22} />}
+            {Icon && !isNarrow && <Icon color={tones.accent.strong} size={22} />}
             <Copy variant="heading" role="heading" aria-level={2}>
               {title}
             </Copy>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { radius, space, tones, typeScale, type ToneName } from '@/theme';
+import { maxFontScales, radius, space, tones, typeScale, type ToneName } from '@/theme';
 
 interface TagProps {
   label: string;
@@ -15,7 +15,10 @@ export function Tag({ label, tone = 'accent', icon: Icon }: TagProps) {
   return (
     <Chip
       compact
+      // Groups the chip's disabled inner Pressable, which VoiceOver would announce as dimmed.
+      accessible
       accessibilityRole="text"
+      maxFontSizeMultiplier={maxFontScales.label}
       icon={Icon && (() => <Icon color={strong} size={16} strokeWidth={3} />)}
       style={[styles.chip, { backgroundColor: tint }]}
       textStyle={[styles.text, { color: strong }]}

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { palette, radius, space, TARGET, tones } from '@/theme';
+import { AdaptiveRow } from './AdaptiveRow';
 import { IconDisc } from './IconDisc';
 import { TitledText } from './TitledText';
 
@@ -24,27 +25,26 @@ export function Toggle({ title, detail, icon, on, onChange }: ToggleProps) {
       onPress={() => onChange(!on)}
       style={styles.row}
     >
-      <>
-        <IconDisc icon={icon} />
-        <TitledText title={title} detail={detail} />
-        <View style={[styles.track, on && styles.trackOn]}>
-          <View style={styles.thumb}>
-            {on && <Check color={tones.accent.strong} size={16} strokeWidth={3} />}
+      <AdaptiveRow
+        leading={<IconDisc icon={icon} />}
+        trailing={
+          <View style={[styles.track, on && styles.trackOn]}>
+            <View style={styles.thumb}>
+              {on && <Check color={tones.accent.strong} size={16} strokeWidth={3} />}
+            </View>
           </View>
-        </View>
-      </>
+        }
+        style={styles.content}
+      >
+        <TitledText title={title} detail={detail} />
+      </AdaptiveRow>
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.snug,
-    borderRadius: radius.sm,
-  },
+  row: { minHeight: TARGET, borderRadius: radius.sm },
+  content: { gap: space.snug },
   track: {
     width: 52,
     padding: space.xs,

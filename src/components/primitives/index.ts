@@ -1,3 +1,4 @@
+export { AdaptiveRow } from './AdaptiveRow';
 export { Art, mascotFiles } from './Art';
 export { Choices } from './Choices';
 export { Copy } from './Copy';

@@ -7,7 +7,7 @@ import type { Area } from '@/services/bank/vocabulary';
 import { skillWording } from '@/services/wording';
 import { palette, TARGET, tones } from '@/theme';
 import { TileView } from '../figures';
-import { Copy, grow, RoundButton, Row } from '../primitives';
+import { AdaptiveRow, Copy, grow, RoundButton } from '../primitives';
 
 interface SkillScoreProps {
   score: { area: Area; skill: string; correct: number; total: number };
@@ -23,21 +23,25 @@ export function SkillScore({
   const wording = skillWording(area, skill);
   const name = wording.name[useLanguage()];
   return (
-    <Row testID="skill-score">
-      <TileView image={wording.emblem} size={TARGET} />
+    <AdaptiveRow
+      testID="skill-score"
+      leading={<TileView image={wording.emblem} size={TARGET} />}
+      trailing={
+        <RoundButton
+          label={practiceSkill(name)}
+          icon={Play}
+          ink={tones[area].strong}
+          ground={tones[area].tint}
+          onPress={onPractice}
+        />
+      }
+    >
       <View style={grow}>
         <Copy variant="strong">{name}</Copy>
         <Copy variant="small" color={palette.quiet}>
           {outOf(correct, total)}
         </Copy>
       </View>
-      <RoundButton
-        label={practiceSkill(name)}
-        icon={Play}
-        ink={tones[area].strong}
-        ground={tones[area].tint}
-        onPress={onPractice}
-      />
-    </Row>
+    </AdaptiveRow>
   );
 }

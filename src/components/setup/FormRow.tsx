@@ -4,6 +4,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useStrings } from '@/hooks/useStrings';
+import { useWindow } from '@/hooks/useWindow';
 import { commonStrings } from '@/i18n/common';
 import { setupStrings } from '@/i18n/setup';
 import { FORMS, type Area, type Form } from '@/services/bank/vocabulary';
@@ -22,12 +23,13 @@ interface FormRowProps {
 export function FormRow({ areas, chosen, isTaken, onChoose }: FormRowProps) {
   const common = useStrings(commonStrings);
   const { taken } = useStrings(setupStrings);
+  const { fontScale } = useWindow();
   const only = areas.length === 1 ? areas[0] : undefined;
   const name = only ? common.areas[only] : common.allThree;
   const { strong, tint } = tones[only ?? 'accent'];
   return (
     <Row wrap style={[styles.row, { backgroundColor: tint }]}>
-      <View style={styles.area}>
+      <View style={[styles.area, { minWidth: 108 * fontScale }]}>
         <View style={styles.emblems}>
           {areas.map((area) => (
             <AreaEmblem key={area} area={area} size={only ? 40 : 28} />
@@ -37,7 +39,7 @@ export function FormRow({ areas, chosen, isTaken, onChoose }: FormRowProps) {
           {name}
         </Copy>
       </View>
-      <Row style={styles.forms}>
+      <Row style={[styles.forms, { flexBasis: 120 + 80 * fontScale }]}>
         {FORMS.map((form) => {
           const Dot = form === chosen ? CircleDot : Circle;
           return (
@@ -71,9 +73,9 @@ export function FormRow({ areas, chosen, isTaken, onChoose }: FormRowProps) {
 
 const styles = StyleSheet.create({
   row: { padding: space.xs + 2, gap: space.xs, borderRadius: radius.xl },
-  area: { flexGrow: 1, minWidth: 108, alignItems: 'center', gap: 2 },
+  area: { flexGrow: 1, alignItems: 'center', gap: 2 },
   emblems: { flexDirection: 'row', gap: space.xs },
-  forms: { flexGrow: 2, flexBasis: 200, alignItems: 'stretch', gap: space.xs + 2 },
+  forms: { flexGrow: 2, maxWidth: '100%', alignItems: 'stretch', gap: space.xs + 2 },
   form: {
     flex: 1,
     minHeight: 68,

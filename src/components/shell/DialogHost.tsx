@@ -8,25 +8,16 @@ import { useStrings } from '@/hooks/useStrings';
 import { useWindow } from '@/hooks/useWindow';
 import { troubleStrings } from '@/i18n/trouble';
 import { palette, radius, space } from '@/theme';
-import { Copy, PillButton } from '../primitives';
+import { Copy, PillButton, share } from '../primitives';
 import { TapGuard } from './TapGuard';
 
+const CARD_WIDTH = { regular: 420, landscape: 620 };
+
 function DialogCard({ request, close }: { request: DialogRequest; close: () => void }) {
-  const { height } = useWindow();
+  const { height, fontScale, isShort, isNarrow } = useWindow();
   const { title, message, body, actions } = request;
-  return (
-    <View style={[styles.card, { maxHeight: height - space.xl }]}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <Copy variant="title" role="heading" centered>
-          {title}
-        </Copy>
-        {message && (
-          <Copy color={palette.quiet} centered>
-            {message}
-          </Copy>
-        )}
-        {body}
-      </ScrollView>
+  const buttons = (
+    <View style={[styles.buttons, isShort && styles.buttonRow]}>
       {actions.map(({ label, icon, destructive, onPress }, at) => (
         <PillButton
           key={label}
@@ -37,8 +28,28 @@ function DialogCard({ request, close }: { request: DialogRequest; close: () => v
             close();
             onPress?.();
           }}
+          style={isShort && share}
         />
       ))}
+    </View>
+  );
+  const maxWidth = CARD_WIDTH[isShort ? 'landscape' : 'regular'] * fontScale;
+  return (
+    <View style={[styles.card, { maxWidth, maxHeight: height - space.xl }]}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Copy variant="title" role="heading" centered>
+          {title}
+        </Copy>
+        {message && (
+          <Copy color={palette.quiet} centered>
+            {message}
+          </Copy>
+        )}
+        {body}
+        {/* With large text, fixed buttons would leave no height for the message. */}
+        {isNarrow && buttons}
+      </ScrollView>
+      {!isNarrow && buttons}
     </View>
   );
 }
@@ -119,11 +130,12 @@ const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   card: {
     width: '100%',
-    maxWidth: 420,
     gap: space.sm,
     padding: space.md,
     borderRadius: radius.xl,
     backgroundColor: palette.card,
   },
+  buttons: { gap: space.sm },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
   content: { gap: space.sm, paddingVertical: space.sm },
 });
