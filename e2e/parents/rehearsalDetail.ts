@@ -53,6 +53,7 @@ test('every figure of a rehearsal detail equals a recount', async ({ family }) =
   });
 
   await test.step('a form that has not been taken has no figures', async () => {
+    await family.back();
     const formA = (await selectSampleLearner(family, 'Leo')).find(({ form }) => form === 'A')!;
     await openLatestRehearsal(family);
 
