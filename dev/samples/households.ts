@@ -1,4 +1,4 @@
-import { AREAS, FORMS, type Area, type Form, type Grade } from '@/services/bank/vocabulary';
+import { AREAS, FORMS, GRADES, type Area, type Form, type Grade } from '@/services/bank/vocabulary';
 import { upTo } from '@/services/collections';
 import type { SessionRequest } from '@/services/session/types';
 
@@ -99,4 +99,8 @@ export const HOUSEHOLDS: Record<string, SampleLearner[]> = {
   family: FAMILY,
   usual: buildBenchmarkHousehold(100),
   large: buildBenchmarkHousehold(1000),
+  // `new-K` to `new-5`: one learner of that grade, with no sessions.
+  ...Object.fromEntries(
+    GRADES.map((grade) => [`new-${grade}`, [{ name: 'Ana', grade, sessions: [] }]])
+  ),
 };

@@ -1,7 +1,7 @@
 import type { Device } from '@/device';
 
 /**
- * With `?samples=family`, `usual` or `large`, seeds a database that has no learners.
+ * With `?samples=family`, `usual`, `large` or `new-GRADE`, seeds a database that has no learners.
  * `sampleRows()` then returns the raw rows, so that tests can recompute what the screens show.
  */
 export function withSamples(device: Device, options: URLSearchParams): Device {

@@ -34,7 +34,7 @@ async function seedLearner(sql: Sql, sample: SampleLearner, device: Device) {
   const siblings = await readLearners(sql);
   const random = diceFor(sample.name);
   const now = device.clock.now();
-  let timestamp = getStartTimestamp(sample.sessions[0]!.daysAgo, now);
+  let timestamp = getStartTimestamp(sample.sessions[0]?.daysAgo ?? 0, now);
   const learner: Learner = {
     ...newLearnerDetails(siblings),
     id: `sample${siblings.length + 1}`,

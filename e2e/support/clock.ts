@@ -2,42 +2,49 @@ import { commonStrings } from '../../src/i18n/common';
 import { Family } from './family';
 import { test as base } from './test';
 
-const GUARD_MS = 300;
+const TAP_GUARD_MS = 300;
 
-/** A family on Playwright's clock, which jumps over each wait instead of sitting it out. */
+/** A `Family` on Playwright's fake clock: it advances the clock instead of waiting in real time. */
 export class ClockedFamily extends Family {
   override async settle() {
-    while (await this.page.getByTestId('tap-guard').count()) await this.skip(GUARD_MS);
+    while (await this.page.getByTestId('tap-guard').count()) await this.advanceClock(TAP_GUARD_MS);
   }
 
-  /** Takes milliseconds, or a time such as `30:00`. */
-  skip = (time: number | string) => this.page.clock.fastForward(time);
+  /** `duration` is a number of milliseconds, or a string such as `30:00`. */
+  advanceClock = (duration: number | string) => this.page.clock.fastForward(duration);
 
   /**
-   * From Home. Afterwards time moves only by `skip`, and by one guard for each change of scene.
-   * Validating the bank needs a running clock, so this first waits for the list of skills.
+   * Call on Home. Afterwards only `advanceClock` and `settle` move the clock. Bank validation needs
+   * running timers, so this first waits for the skill list, which renders when validation ends.
    */
-  async stopClock() {
+  async pauseClock() {
     await this.tap(this.button(commonStrings[this.language].practice));
     await this.part('skills').waitFor();
     await this.back();
     await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 60_000);
   }
 
-  /** As if the app were killed and opened again, up to a learner's Home. */
-  async restartAs(name: string) {
+  /** Simulates a process restart by reloading the page, then opens the Home of `learnerName`. */
+  async restartAs(learnerName: string) {
     await this.page.reload();
     await this.page.clock.resume();
-    await this.tap(name);
+    await this.tap(learnerName);
   }
 
-  async secondsLeft() {
+  async getRemainingSeconds() {
     const [minutes, seconds] = (await this.part('countdown').innerText()).split(':').map(Number);
     return minutes! * 60 + seconds!;
   }
+
+  /** @deprecated Use `advanceClock`. */
+  skip = this.advanceClock;
+  /** @deprecated Use `pauseClock`. */
+  stopClock = this.pauseClock;
+  /** @deprecated Use `getRemainingSeconds`. */
+  secondsLeft = this.getRemainingSeconds;
 }
 
-/** Each test starts on the same Wednesday morning. */
+/** Each test starts at 09:00 local time on Wednesday 2027-03-10. */
 export const test = base.extend<{ family: ClockedFamily }>({
   family: async ({ family: { page } }, provide) => {
     await page.clock.install({ time: '2027-03-10T09:00:00-06:00' });

@@ -36,8 +36,12 @@ export class Family {
     await this.page.waitForFunction(() => !document.querySelector('[data-testid="tap-guard"]'));
   }
 
+  /** A string `target` is the name of a button or the title of a card. */
+  findControl = (target: Locator | string) =>
+    typeof target === 'string' ? this.button(target).or(this.card(target)) : target;
+
   async tap(target: Locator | string) {
-    const control = typeof target === 'string' ? this.button(target).or(this.card(target)) : target;
+    const control = this.findControl(target);
     await control.waitFor();
     await this.settle();
     await control.click();
@@ -79,6 +83,12 @@ export class Family {
     await this.open(options);
     await this.addLearner(name, grade);
     await this.tap(name);
+  }
+
+  /** Opens the Home of Ana, a seeded learner with no history. It is faster than `startAs`. */
+  async startInGrade(grade: string, options = 'voice=recording') {
+    await this.open(`samples=new-${grade}&${options}`);
+    await this.tap('Ana');
   }
 
   /** Once a session has been asked for: passes any demonstration, and waits for the Player. */
@@ -137,6 +147,12 @@ export class Family {
   async finishBattery() {
     await this.tap(playerStrings[this.language].finish);
     await this.tap(playerStrings[this.language].confirmFinish);
+  }
+
+  /** Abandons the running session through both dialogs, which returns to Home. */
+  async quitSession() {
+    const { leave, quit, confirmQuit } = playerStrings[this.language];
+    for (const label of [leave, quit, confirmQuit]) await this.tap(label);
   }
 
   /** A swipe to the left asks for the next page. */
