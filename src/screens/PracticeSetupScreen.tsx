@@ -4,6 +4,7 @@ import { SkillTiles } from '@/components/setup';
 import { useLearner } from '@/hooks/useLearner';
 import { useSessionStart } from '@/hooks/useSessionStart';
 import { useStrings } from '@/hooks/useStrings';
+import { useWindow } from '@/hooks/useWindow';
 import { commonStrings } from '@/i18n/common';
 import { setupStrings } from '@/i18n/setup';
 import { AREAS } from '@/services/bank/vocabulary';
@@ -13,14 +14,15 @@ export function PracticeSetupScreen() {
   const strings = useStrings(setupStrings);
   const common = useStrings(commonStrings);
   const { start } = useSessionStart(useLearner());
+  const discSize = useWindow().tablet ? 112 : 76;
   return (
     <Page title={strings.pickArea} wide>
       {AREAS.map((area) => (
         <LinkCard
           key={area}
           picture={
-            <Disc size={76} color={tones[area].tint}>
-              <AreaEmblem area={area} size={48} />
+            <Disc size={discSize} color={tones[area].tint}>
+              <AreaEmblem area={area} size={discSize * 0.63} />
             </Disc>
           }
           title={common.areas[area]}

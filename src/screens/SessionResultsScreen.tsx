@@ -71,7 +71,9 @@ export function SessionResultsScreen({ navigation }: ScreenProps<'Results'>) {
           <Art source={mascotFiles.cheering} size={124} />
         </Arrive>
         <View style={styles.score}>
-          <Copy variant="heading">{strings.praise}</Copy>
+          <Copy variant="heading" centered>
+            {strings.praise}
+          </Copy>
           <Copy
             variant="display"
             color={tones.accent.strong}

@@ -39,7 +39,7 @@ describe('in practice', () => {
 
   test('the language toggle switches the prompt, the explanation and the voice', async () => {
     const { promptEs, explanationEs } = app.question;
-    await tapControl('Read in Spanish');
+    await tapControl('ES, read in Spanish');
     await tapControl('Listen');
     expect(screen.getByTestId('prompt')).toHaveTextContent(promptEs);
     expect(screen.getByTestId('lesson')).toHaveTextContent(explanationEs, { exact: false });
@@ -47,7 +47,7 @@ describe('in practice', () => {
   });
 
   test('the language toggle lasts for one session', async () => {
-    await tapControl('Read in Spanish');
+    await tapControl('ES, read in Spanish');
     await tapControl('Next');
     expect(screen.getByTestId('prompt')).toHaveTextContent(app.question.promptEs);
     for (const label of ['Leave session', 'Quit', 'Yes, quit', 'Verbal']) await tapControl(label);
@@ -57,7 +57,7 @@ describe('in practice', () => {
   const INTERRUPTIONS = [
     ['a tap on Listen', () => tapControl('Listen')],
     ['a page change', () => tapControl('Next')],
-    ['the language toggle', () => tapControl('Read in Spanish')],
+    ['the language toggle', () => tapControl('ES, read in Spanish')],
     ['leaving', () => app.pressAndroidBack()],
     ['the background', () => app.setForeground(false).then(() => app.setForeground(true))],
   ];

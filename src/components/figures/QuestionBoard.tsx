@@ -19,23 +19,36 @@ import { maxFontScales, space, typeScale } from '@/theme';
 import { OptionTile } from './OptionTile';
 import { StemView } from './StemView';
 
-const CAPTION_LINE_LETTERS = 14;
+const CAPTION_LINE_LETTERS = 12;
 
 // Upper bounds in dp at a font scale of 1: a wide letter, and the longest word of any caption.
-const CAPTION_LETTER_WIDTH = 8;
+const CAPTION_LETTER_WIDTH = 8.5;
 const CAPTION_WORD_WIDTH = 90;
 
 const NO_CAPTION: CaptionSize = { width: 0, height: 0 };
 
+function countCaptionLines(caption: string): number {
+  let lineCount = 0;
+  let lineLength = Infinity;
+  for (const word of caption.split(' ')) {
+    lineLength += 1 + word.length;
+    if (lineLength > CAPTION_LINE_LETTERS) {
+      lineCount += 1;
+      lineLength = word.length;
+    }
+  }
+  return lineCount;
+}
+
 /** Enough for either language, so that neither an answer nor the toggle moves anything. */
 function getCaptionSize({ options }: Question, fontScale: number): CaptionSize {
-  const lengths = options.flatMap(({ image }) =>
-    LANGUAGES.map((language) => captionTile(image, language)?.length ?? 0)
+  const captions = options.flatMap(({ image }) =>
+    LANGUAGES.map((language) => captionTile(image, language) ?? '')
   );
-  const letterCount = Math.max(...lengths);
+  const letterCount = Math.max(...captions.map(({ length }) => length));
   if (letterCount === 0) return NO_CAPTION;
   const scale = Math.min(fontScale, maxFontScales.caption);
-  const lineCount = Math.ceil(letterCount / CAPTION_LINE_LETTERS);
+  const lineCount = Math.max(...captions.map(countCaptionLines));
   return {
     width: Math.min(letterCount * CAPTION_LETTER_WIDTH, CAPTION_WORD_WIDTH) * scale + space.xs,
     height: lineCount * typeScale.caption.lineHeight * scale + space.sm,

@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useReadsAloud } from '@/hooks/useLearner';
 import { usePonderoo } from '@/hooks/usePonderoo';
@@ -47,8 +49,16 @@ export function DemonstrationPage({ question, onEnd }: { question: Question; onE
     if (inForeground) void start();
   }, [inForeground]);
 
+  // In a short window or with large text, the options start below the fold.
+  const scrollView = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  useEffect(() => {
+    if (tapping) scrollView.current?.scrollToEnd({ animated });
+  }, [tapping, animated]);
+
   return (
     <PageFrame
+      ref={scrollView}
       questionId={question.id}
       metrics={metrics}
       prompt={

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import type { PageMetrics } from './metrics';
 
 interface PageFrameProps {
+  ref?: Ref<ScrollView>;
   questionId: string;
   metrics: PageMetrics;
   prompt: ReactNode;
@@ -12,11 +13,12 @@ interface PageFrameProps {
   panel?: ReactNode;
 }
 
-export function PageFrame({ questionId, metrics, prompt, board, panel }: PageFrameProps) {
+export function PageFrame({ ref, questionId, metrics, prompt, board, panel }: PageFrameProps) {
   const { width, wordsBeside, room, panelHeight } = metrics;
   const reserved = panel && <View style={{ height: panelHeight }}>{panel}</View>;
   return (
     <ScrollView
+      ref={ref}
       testID={`question-${questionId}`}
       persistentScrollbar
       contentContainerStyle={styles.content}

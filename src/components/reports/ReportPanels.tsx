@@ -1,11 +1,10 @@
-import { StyleSheet, View } from 'react-native';
 import { useSessionStart } from '@/hooks/useSessionStart';
 import { useWindow } from '@/hooks/useWindow';
 import { useStack } from '@/navigation/routes';
 import type { Learner } from '@/services/learners';
 import type { GradeReport } from '@/services/reports/gradeReport';
 import type { SkillTally } from '@/services/reports/tally';
-import { space } from '@/theme';
+import { TwoColumns } from '../layout';
 import { AreaChart } from './AreaChart';
 import { DeferredContent } from './DeferredContent';
 import { ProgressPanel } from './ProgressPanel';
@@ -16,7 +15,7 @@ import { StandoutPanels } from './StandoutPanels';
 /** Lays out a report that has data: one column on a phone, two on a tablet. */
 export function ReportPanels({ learner, report }: { learner: Learner; report: GradeReport }) {
   const stack = useStack();
-  const { tablet } = useWindow();
+  const { fitsTwoColumns } = useWindow();
   const { start } = useSessionStart(learner);
   const { grade, skills } = report;
 
@@ -28,36 +27,33 @@ export function ReportPanels({ learner, report }: { learner: Learner; report: Gr
       <RecentSessions learnerId={learner.id} grade={grade} />
     </DeferredContent>
   );
-  const columnStyle = [styles.stack, tablet && styles.tabletColumn];
 
   return (
     <>
-      <View style={[styles.stack, tablet && styles.tabletRow]}>
-        <View style={columnStyle}>
-          <AreaChart skills={skills} />
-          <StandoutPanels
-            skills={skills}
-            onOpen={openSkill}
-            onPractice={grade === learner.grade ? practiceSkill : undefined}
-          />
-          {tablet && recentPanel}
-        </View>
-        <View style={columnStyle}>
-          <DeferredContent>
-            <SkillTable skills={skills} onOpen={openSkill} />
-          </DeferredContent>
-          {!tablet && recentPanel}
-        </View>
-      </View>
+      <TwoColumns
+        start={
+          <>
+            <AreaChart skills={skills} />
+            <StandoutPanels
+              skills={skills}
+              onOpen={openSkill}
+              onPractice={grade === learner.grade ? practiceSkill : undefined}
+            />
+            {fitsTwoColumns && recentPanel}
+          </>
+        }
+        end={
+          <>
+            <DeferredContent>
+              <SkillTable skills={skills} onOpen={openSkill} />
+            </DeferredContent>
+            {!fitsTwoColumns && recentPanel}
+          </>
+        }
+      />
       <DeferredContent>
         <ProgressPanel learnerId={learner.id} grade={grade} />
       </DeferredContent>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: space.snug },
-  tabletRow: { flexDirection: 'row' },
-  tabletColumn: { flex: 1 },
-});

@@ -12,6 +12,8 @@ import { palette, radius, space, tones } from '@/theme';
 import { AreaEmblem } from '../home';
 import { Copy, Row, Tag } from '../primitives';
 
+const TABLET_EMBLEM_SCALE = 1.6;
+
 interface FormRowProps {
   areas: readonly Area[];
   chosen: Form | null;
@@ -23,16 +25,17 @@ interface FormRowProps {
 export function FormRow({ areas, chosen, isTaken, onChoose }: FormRowProps) {
   const common = useStrings(commonStrings);
   const { taken } = useStrings(setupStrings);
-  const { fontScale } = useWindow();
+  const { fontScale, tablet } = useWindow();
+  const emblemScale = tablet ? TABLET_EMBLEM_SCALE : 1;
   const only = areas.length === 1 ? areas[0] : undefined;
   const name = only ? common.areas[only] : common.allThree;
   const { strong, tint } = tones[only ?? 'accent'];
   return (
     <Row wrap style={[styles.row, { backgroundColor: tint }]}>
-      <View style={[styles.area, { minWidth: 108 * fontScale }]}>
+      <View style={[styles.area, { minWidth: 108 * Math.max(fontScale, emblemScale) }]}>
         <View style={styles.emblems}>
           {areas.map((area) => (
-            <AreaEmblem key={area} area={area} size={only ? 40 : 28} />
+            <AreaEmblem key={area} area={area} size={(only ? 40 : 28) * emblemScale} />
           ))}
         </View>
         <Copy variant="label" color={strong} centered>
@@ -50,7 +53,11 @@ export function FormRow({ areas, chosen, isTaken, onChoose }: FormRowProps) {
               aria-checked={form === chosen}
               aria-label={[name, common.form(form), ...(isTaken(form) ? [taken] : [])].join(', ')}
               onPress={() => onChoose(form)}
-              style={[styles.form, form === chosen && { borderColor: strong }]}
+              style={[
+                styles.form,
+                tablet && styles.tabletForm,
+                form === chosen && { borderColor: strong },
+              ]}
             >
               <>
                 <Row>
@@ -86,4 +93,5 @@ const styles = StyleSheet.create({
     borderColor: palette.card,
     backgroundColor: palette.card,
   },
+  tabletForm: { minHeight: 96 },
 });

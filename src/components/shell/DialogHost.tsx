@@ -14,29 +14,12 @@ import { TapGuard } from './TapGuard';
 const CARD_WIDTH = { regular: 420, landscape: 620 };
 
 function DialogCard({ request, close }: { request: DialogRequest; close: () => void }) {
-  const { height, fontScale, isShort, isNarrow } = useWindow();
+  const { height, fontScale, isShort } = useWindow();
   const { title, message, body, actions } = request;
-  const buttons = (
-    <View style={[styles.buttons, isShort && styles.buttonRow]}>
-      {actions.map(({ label, icon, destructive, onPress }, at) => (
-        <PillButton
-          key={label}
-          label={label}
-          icon={icon}
-          look={destructive ? 'destructive' : at === 0 ? 'primary' : 'soft'}
-          onPress={() => {
-            close();
-            onPress?.();
-          }}
-          style={isShort && share}
-        />
-      ))}
-    </View>
-  );
   const maxWidth = CARD_WIDTH[isShort ? 'landscape' : 'regular'] * fontScale;
   return (
     <View style={[styles.card, { maxWidth, maxHeight: height - space.xl }]}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.content}>
         <Copy variant="title" role="heading" centered>
           {title}
         </Copy>
@@ -46,10 +29,22 @@ function DialogCard({ request, close }: { request: DialogRequest; close: () => v
           </Copy>
         )}
         {body}
-        {/* With large text, fixed buttons would leave no height for the message. */}
-        {isNarrow && buttons}
       </ScrollView>
-      {!isNarrow && buttons}
+      <View style={[styles.buttons, isShort && styles.buttonRow]}>
+        {actions.map(({ label, icon, destructive, onPress }, at) => (
+          <PillButton
+            key={label}
+            label={label}
+            icon={icon}
+            look={destructive ? 'destructive' : at === 0 ? 'primary' : 'soft'}
+            onPress={() => {
+              close();
+              onPress?.();
+            }}
+            style={isShort && share}
+          />
+        ))}
+      </View>
     </View>
   );
 }
