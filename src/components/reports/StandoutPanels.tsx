@@ -11,6 +11,7 @@ import { hasEnoughAttempts, MIN_ATTEMPTS, type SkillTally } from '@/services/rep
 import { skillWording } from '@/services/wording';
 import { space } from '@/theme';
 import { Copy, Panel, PillButton, Row, share } from '../primitives';
+import { DeferredContent } from './DeferredContent';
 import { HelpText } from './HelpText';
 import { SkillRow } from './SkillRow';
 
@@ -66,14 +67,16 @@ export function StandoutPanels({ skills, ...actions }: SkillActions & { skills: 
           <HelpText>{hasEligibleSkill ? strings.noStrengths : needsAttempts}</HelpText>
         )}
       </Panel>
-      <Panel title={strings.nextSteps} icon={Footprints} testID="next-steps">
-        {nextSteps.map((tally) => (
-          <NextStep key={`${tally.area} ${tally.skill}`} tally={tally} {...actions} />
-        ))}
-        {nextSteps.length === 0 && (
-          <HelpText>{hasEligibleSkill ? strings.noNextSteps : needsAttempts}</HelpText>
-        )}
-      </Panel>
+      <DeferredContent>
+        <Panel title={strings.nextSteps} icon={Footprints} testID="next-steps">
+          {nextSteps.map((tally) => (
+            <NextStep key={`${tally.area} ${tally.skill}`} tally={tally} {...actions} />
+          ))}
+          {nextSteps.length === 0 && (
+            <HelpText>{hasEligibleSkill ? strings.noNextSteps : needsAttempts}</HelpText>
+          )}
+        </Panel>
+      </DeferredContent>
     </>
   );
 }
