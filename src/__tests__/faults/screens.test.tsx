@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { recordingSpeech } from '../../../dev/standIns/recordingSpeech';
-import { openParentSection, runTimers, ScreenDriver, tapControl } from '../support/ScreenDriver';
+import { runTimers, ScreenDriver, tapControl } from '../support/ScreenDriver';
 import { failNextCommit } from './harness';
 
 beforeEach(() => jest.useFakeTimers());
