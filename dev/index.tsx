@@ -4,10 +4,12 @@ import { launch } from '@/store';
 import { App } from '../App';
 import { browserDevice } from './browserDevice';
 import { withFaults } from './faults';
+import { simulateFontScale } from './fontScale';
 import { withSamples } from './samples';
 import { warnOfSecondTab } from './secondTab';
 
 const options = new URLSearchParams(location.search);
+if (options.has('fontScale')) simulateFontScale(Number(options.get('fontScale')));
 
 if (options.get('screen') === 'empty') {
   // The benchmark's baseline: the same bundle, with no store and no screens.
