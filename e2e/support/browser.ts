@@ -7,11 +7,13 @@ export const ORIGIN = 'http://localhost:8090';
 
 const EXPORT = join(__dirname, '../../dev/dist');
 
-const onPath = ['chromium', 'chromium-browser', 'google-chrome']
-  .flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)))
+const pathDirectories: string[] = (process.env.PATH ?? '').split(delimiter);
+
+const systemChromiumPath = ['chromium', 'chromium-browser', 'google-chrome']
+  .flatMap((name) => pathDirectories.map((directory) => join(directory, name)))
   .find((path) => existsSync(path));
 
-export const chromiumLaunch = { executablePath: process.env.CHROMIUM_PATH ?? onPath };
+export const chromiumLaunch = { executablePath: process.env.CHROMIUM_PATH ?? systemChromiumPath };
 
 /** Serves the web export as an installed bundle would be. Returns the requests for other hosts. */
 export async function serveExport(context: BrowserContext): Promise<string[]> {
