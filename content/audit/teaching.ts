@@ -69,6 +69,9 @@ export function teachingFaults(question: Question): string[] {
       .filter((step) => pointsAtNothing(question, step))
       .map(({ show }) => `"${show}" points at nothing`),
     ...(steps.slice(-1).some(showsAnswer) ? [] : ['the last step does not show the answer']),
+    ...(new Set(steps.map(({ show }) => show)).size < steps.length
+      ? ['two steps have identical highlights']
+      : []),
     ...(hintGivesKey(question) ? ['the hint singles out the key'] : []),
   ];
 }

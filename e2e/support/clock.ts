@@ -35,13 +35,6 @@ export class ClockedFamily extends Family {
     const [minutes, seconds] = (await this.part('countdown').innerText()).split(':').map(Number);
     return minutes! * 60 + seconds!;
   }
-
-  /** @deprecated Use `advanceClock`. */
-  skip = this.advanceClock;
-  /** @deprecated Use `pauseClock`. */
-  stopClock = this.pauseClock;
-  /** @deprecated Use `getRemainingSeconds`. */
-  secondsLeft = this.getRemainingSeconds;
 }
 
 /** Each test starts at 09:00 local time on Wednesday 2027-03-10. */

@@ -16,6 +16,3 @@ export function measureQuestionBoxes({ page }: Family) {
     });
   });
 }
-
-/** @deprecated Use `measureQuestionBoxes`. */
-export const questionBoxes = measureQuestionBoxes;

@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from '@/i18n/language';
 import type { Step } from '@/services/bank/question';
 import { distinct, upTo } from '@/services/collections';
-import { highlight, together } from '@/services/figures/highlights';
+import { cellsOf, highlight, readHighlights, together } from '@/services/figures/highlights';
 import type { Figure } from '@/services/figures/nonverbal/figure';
 import { wordSentence } from '@/services/wording';
 import { readPhrase } from '@/services/wording/phrase';
@@ -36,16 +36,36 @@ const isOneOfEach = (phrase: string) => readPhrase(phrase).key === 'oneOfEach';
 const exampleLines = ({ stem, lines, line }: Board) =>
   stem === 'panel' ? [] : upTo(lines.length).filter((other) => other !== line);
 
+/** Keeps the marks that touch `gapIndex`, and the tags that have the same label as its tag. */
+function filterMarksToGap(marks: string[], gapIndex: number): string[] {
+  const highlights = marks.flatMap(readHighlights);
+  const gapLabels = highlights.flatMap((mark) =>
+    mark.kind === 'tag' && mark.cell === gapIndex ? [mark.label] : []
+  );
+  return marks.filter((_, index) => {
+    const mark = highlights[index]!;
+    return mark.kind === 'tag' ? gapLabels.includes(mark.label) : cellsOf(mark).includes(gapIndex);
+  });
+}
+
 /** One step for each rule, each on another line so that the steps look different. */
 function ruleSteps({ board, figures, strands }: Stem): Step[] {
   const taught = strands.filter(({ load }) => load > 0);
   const lines = [...exampleLines(board), board.line];
-  return taught.map(({ tell, marks, lit }, at) => {
-    const line = lit ? board.line : lines[at % lines.length]!;
+  const usedHighlights = new Set<string>();
+  return taught.map(({ tell, marks, lit }, index) => {
+    const line = lit ? board.line : lines[index % lines.length]!;
     const cells = board.lines[line]!;
     const subject = subjectOf(cells.map((cell) => figures[cell]!));
     const marked = taught.length === 1 ? [line] : distinct([line, board.line]);
-    return step(tell(subject), lit ?? cells, marked.flatMap(marks));
+    const lineMarks = marked.flatMap(marks);
+    const fullStep = step(tell(subject), lit ?? cells, lineMarks);
+    // In a single row, two rules can have identical highlights.
+    if (usedHighlights.has(fullStep.show)) {
+      return step(fullStep.say, [board.gap], filterMarksToGap(lineMarks, board.gap));
+    }
+    usedHighlights.add(fullStep.show);
+    return fullStep;
   });
 }
 

@@ -58,6 +58,7 @@ describe('the teaching audit rejects', () => {
     ['a ring on a missing option', overrideFirstStep({ show: 'ring n:-1' }), 'points at nothing'],
     ['a wrong option with no sentence', { options: optionsWithoutSlips }, 'has a slip'],
     ['a walk-through with no answer', { steps: [question.hint] }, 'does not show the answer'],
+    ['a repeated highlight', { steps: [firstStep, ...question.steps] }, 'identical highlights'],
     ['a hint that fills the gap', overrideHint('answer'), 'singles out the key'],
     ['a hint that rings all but the key', overrideHint('ring'), 'singles out the key'],
   ])('%s', (_name, overrides, expectedFault) => {

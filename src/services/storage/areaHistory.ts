@@ -1,4 +1,5 @@
 import type { Sql } from '@/device/database';
+import type { Question } from '../bank/question';
 import type { Area } from '../bank/vocabulary';
 import type { Learner } from '../learners';
 import { RECENT_SESSIONS, type AreaHistory } from '../selection/choose';
@@ -16,6 +17,15 @@ export async function recordSeen(sql: Sql, session: Session, items: SessionItem[
     [session.profileId, session.ordinal, now, JSON.stringify(seen)]
   );
 }
+
+/** Records a question shown outside a session. Its ordinal of 0 is never a recent session's. */
+export const recordExampleSeen = (sql: Sql, profileId: string, question: Question, now: string) =>
+  sql.run(
+    `INSERT OR IGNORE INTO seenQuestions
+       (profileId, ordinal, lastSeenAt, area, questionId, similarGroup)
+     VALUES (?, 0, ?, ?, ?, ?)`,
+    [profileId, now, question.area, question.id, question.similarGroup]
+  );
 
 export async function readAreaHistory(
   sql: Sql,
