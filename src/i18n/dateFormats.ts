@@ -3,25 +3,29 @@ import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 import { catalogue } from './catalogue';
 
-const formatEnglish = (isoDate: string, pattern: string) => format(parseISO(isoDate), pattern);
+const createFormatter = (pattern: string, locale?: typeof es) => (date: Date | string) =>
+  format(typeof date === 'string' ? parseISO(date) : date, pattern, { locale });
 
-const formatSpanish = (isoDate: string, pattern: string) =>
-  format(parseISO(isoDate), pattern, { locale: es });
-
-/** Each takes a stored ISO 8601 date or timestamp, and formats it in the device's time zone. */
+/** Each takes a `Date` or a stored ISO 8601 string, and formats it in the device's time zone. */
 export const dateFormats = catalogue(
   {
-    dateTime: (isoDate: string) => formatEnglish(isoDate, 'MMM d, yyyy, h:mm\u00A0a'),
-    date: (isoDate: string) => formatEnglish(isoDate, 'MMM d, yyyy'),
-    monthDay: (isoDate: string) => formatEnglish(isoDate, 'MMM d'),
-    month: (isoDate: string) => formatEnglish(isoDate, 'MMM'),
-    day: (isoDate: string) => formatEnglish(isoDate, 'd'),
+    dateTime: createFormatter('MMM d, yyyy, h:mm\u00A0a'),
+    date: createFormatter('MMM d, yyyy'),
+    fullDate: createFormatter('EEEE, MMMM d, yyyy'),
+    weekdayDate: createFormatter('EEEE, MMM d'),
+    monthYear: createFormatter('MMMM yyyy'),
+    monthDay: createFormatter('MMM d'),
+    month: createFormatter('MMM'),
+    day: createFormatter('d'),
   },
   {
-    dateTime: (isoDate) => formatSpanish(isoDate, 'd MMM yyyy, h:mm\u00A0aaaa'),
-    date: (isoDate) => formatSpanish(isoDate, 'd MMM yyyy'),
-    monthDay: (isoDate) => formatSpanish(isoDate, 'd MMM'),
-    month: (isoDate) => formatSpanish(isoDate, 'MMM'),
-    day: (isoDate) => formatSpanish(isoDate, 'd'),
+    dateTime: createFormatter('d MMM yyyy, h:mm\u00A0aaaa', es),
+    date: createFormatter('d MMM yyyy', es),
+    fullDate: createFormatter("EEEE, d 'de' MMMM 'de' yyyy", es),
+    weekdayDate: createFormatter("EEEE d 'de' MMMM", es),
+    monthYear: createFormatter("MMMM 'de' yyyy", es),
+    monthDay: createFormatter('d MMM', es),
+    month: createFormatter('MMM', es),
+    day: createFormatter('d', es),
   }
 );

@@ -30,7 +30,6 @@ export const planStrings = catalogue(
     ],
     lightPhase:
       'There is plenty of time, so three short sessions a week are enough. The full plan starts eight weeks before the test.',
-    dateFormats: { month: 'MMMM yyyy', full: 'EEEE, MMMM d, yyyy', short: 'EEEE, MMM d' },
   },
   {
     pickerTitle: '¿Cuándo es la prueba?',
@@ -61,10 +60,5 @@ export const planStrings = catalogue(
     ],
     lightPhase:
       'Hay mucho tiempo, así que bastan tres sesiones cortas por semana. El plan completo empieza ocho semanas antes de la prueba.',
-    dateFormats: {
-      month: "MMMM 'de' yyyy",
-      full: "EEEE, d 'de' MMMM 'de' yyyy",
-      short: "EEEE d 'de' MMMM",
-    },
   }
 );

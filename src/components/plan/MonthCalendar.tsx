@@ -11,9 +11,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { usePlanDateFormatter } from '@/hooks/usePlanDateFormatter';
 import { useStrings } from '@/hooks/useStrings';
 import { useWindow } from '@/hooks/useWindow';
+import { dateFormats } from '@/i18n/dateFormats';
 import { homeStrings } from '@/i18n/home';
 import { planStrings } from '@/i18n/plan';
 import { upTo } from '@/services/collections';
@@ -30,13 +30,13 @@ interface DayCellProps {
 }
 
 function DayCell({ date, today, isSelected, onSelect }: DayCellProps) {
-  const formatDate = usePlanDateFormatter();
+  const formatDate = useStrings(dateFormats);
   const isPast = date < today;
   return (
     <TouchableRipple
       borderless
       role="radio"
-      aria-label={formatDate(date, 'full')}
+      aria-label={formatDate.fullDate(date)}
       aria-checked={isSelected}
       disabled={isPast}
       onPress={() => onSelect(date)}
@@ -69,13 +69,13 @@ interface MonthCalendarProps {
 export function MonthCalendar({ today, value, onSelect }: MonthCalendarProps) {
   const { previousMonth, nextMonth } = useStrings(planStrings);
   const { dayLetters } = useStrings(homeStrings);
-  const formatDate = usePlanDateFormatter();
+  const formatDate = useStrings(dateFormats);
   const [month, setMonth] = useState(() => startOfMonth(value ?? today));
   const mondays = eachWeekOfInterval({ start: month, end: endOfMonth(month) }, { weekStartsOn: 1 });
   // On narrow phones the card extends into the page padding, to keep its cells `TARGET` wide.
   const gutter = Math.max(0, (useWindow().width - WEEK_LENGTH * TARGET) / 2);
   const marginHorizontal = Math.min(0, gutter - space.md);
-  useAnnouncement(formatDate(month, 'month'));
+  useAnnouncement(formatDate.monthYear(month));
 
   const renderDay = (date: Date, index: number) =>
     isSameMonth(date, month) ? (
@@ -100,7 +100,7 @@ export function MonthCalendar({ today, value, onSelect }: MonthCalendarProps) {
           onPress={() => setMonth(addMonths(month, -1))}
         />
         <Copy variant="heading" centered style={grow}>
-          {formatDate(month, 'month')}
+          {formatDate.monthYear(month)}
         </Copy>
         <RoundButton
           label={nextMonth}
@@ -115,7 +115,7 @@ export function MonthCalendar({ today, value, onSelect }: MonthCalendarProps) {
           </Copy>
         ))}
       </View>
-      <View role="radiogroup" aria-label={formatDate(month, 'month')}>
+      <View role="radiogroup" aria-label={formatDate.monthYear(month)}>
         {mondays.map((monday) => (
           <View key={monday.getTime()} style={styles.week}>
             {upTo(WEEK_LENGTH).map((index) => renderDay(addDays(monday, index), index))}

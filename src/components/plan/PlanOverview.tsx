@@ -4,9 +4,9 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback } from 'react';
-import { usePlanDateFormatter } from '@/hooks/usePlanDateFormatter';
 import { useStored } from '@/hooks/useStored';
 import { useStrings } from '@/hooks/useStrings';
+import { dateFormats } from '@/i18n/dateFormats';
 import { planStrings } from '@/i18n/plan';
 import type { Learner } from '@/services/learners';
 import { FULL_PLAN_DAYS } from '@/services/plan/dailyActivity';
@@ -34,7 +34,7 @@ export function PlanOverview({
   onRemoveDate,
 }: PlanOverviewProps) {
   const strings = useStrings(planStrings);
-  const formatDate = usePlanDateFormatter();
+  const formatDate = useStrings(dateFormats);
   const history = useStored(
     useCallback((sql) => readPlanHistory(sql, learner, today), [learner, today])
   );
@@ -47,7 +47,7 @@ export function PlanOverview({
       start={
         <>
           <Panel title={strings.daysLeft(daysLeft)} icon={CalendarDays}>
-            <Copy>{formatDate(testDate, 'full')}</Copy>
+            <Copy>{formatDate.fullDate(testDate)}</Copy>
             {daysLeft > FULL_PLAN_DAYS && <Copy color={palette.quiet}>{strings.lightPhase}</Copy>}
             <Row wrap>
               <PillButton

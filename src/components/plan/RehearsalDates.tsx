@@ -1,6 +1,6 @@
 import Timer from 'lucide-react-native/icons/timer';
-import { usePlanDateFormatter } from '@/hooks/usePlanDateFormatter';
 import { useStrings } from '@/hooks/useStrings';
+import { dateFormats } from '@/i18n/dateFormats';
 import { planStrings } from '@/i18n/plan';
 import { setupStrings } from '@/i18n/setup';
 import { AREAS, FORMS } from '@/services/bank/vocabulary';
@@ -19,14 +19,14 @@ interface RehearsalDatesProps {
 export function RehearsalDates({ schedule, takenBatteries }: RehearsalDatesProps) {
   const strings = useStrings(planStrings);
   const { taken } = useStrings(setupStrings);
-  const formatDate = usePlanDateFormatter();
+  const formatDate = useStrings(dateFormats);
 
   function describeStatus(battery: Battery) {
     if (takenBatteries.some((other) => isSameBattery(other, battery))) return taken;
     const day = schedule.find(
       ({ activity }) => activity.type === 'rehearsal' && isSameBattery(activity, battery)
     );
-    return day ? formatDate(day.date, 'short') : strings.notPlanned;
+    return day ? formatDate.weekdayDate(day.date) : strings.notPlanned;
   }
 
   return (
