@@ -25,11 +25,15 @@ const ABSTRACTION: Record<VerbalSkill, number> = {
   both: 6,
 };
 
-/** The odd one is near when its likeness to the members is this share of theirs to each other. */
-const NEAR = 0.6;
+/**
+ * The odd one is near when its likeness to the members is at least `near` times their likeness to
+ * each other. Members are varied when that likeness is below `varied`. Difficulty is relative to
+ * the grade, and sets in K-2 are more uniform, so those grades have their own thresholds.
+ */
+const LOWER_GRADE_THRESHOLDS = { near: 0.35, varied: 0.7 };
+const UPPER_GRADE_THRESHOLDS = { near: 0.65, varied: 0.45 };
 
-/** Members are varied when they share less than this part of their features. */
-const VARIED = 0.5;
+const FIRST_UPPER_GRADE_INDEX = 3;
 
 function likeness(things: Thing[]): number {
   const [a = [], b = []] = things.map(meaningOf);
@@ -46,6 +50,9 @@ export function difficultyOf(set: PictureSet): Difficulty {
   const across = meanLikeness(
     columns.flatMap(([odd, ...members]) => members.map((member) => [odd!, member]))
   );
-  const stretch = Math.sign(ABSTRACTION[set.concept.skill] - GRADES.indexOf(set.grade));
-  return DIFFICULTIES[1 + stretch + Number(across >= NEAR * within) + Number(within < VARIED)]!;
+  const gradeIndex = GRADES.indexOf(set.grade);
+  const { near, varied } =
+    gradeIndex < FIRST_UPPER_GRADE_INDEX ? LOWER_GRADE_THRESHOLDS : UPPER_GRADE_THRESHOLDS;
+  const stretch = Math.sign(ABSTRACTION[set.concept.skill] - gradeIndex);
+  return DIFFICULTIES[1 + stretch + Number(across >= near * within) + Number(within < varied)]!;
 }

@@ -77,13 +77,29 @@ function distanceFaults(set: PictureSet): string[] {
   return near ? [] : [`distance: ${set.odd.item} has too little in common with the others`];
 }
 
+/**
+ * Rejects single pictures that read as three of one kind and two of another, because the member
+ * that shares the odd one's kind then looks as odd as the key. A lure is paired on purpose.
+ */
+function findSplitFaults(set: PictureSet): string[] {
+  if (columnsOf(set).length > 1 || set.odd.resembles) return [];
+  const oddKind = thingNamed(set.odd.item).kind;
+  const otherKinds = set.members
+    .map((member) => thingNamed(member).kind)
+    .filter((kind) => kind !== oddKind);
+  const isSplit = otherKinds.length === 3 && distinct(otherKinds).length === 1;
+  return isSplit ? [`split: three are "${otherKinds[0]}" and two are "${oddKind}"`] : [];
+}
+
+/** `isFair` stops at the first fault, so the slow rival gate runs last. */
 const GATES = [
   distanceFaults,
   framingFaults,
-  rivalFaults,
+  findSplitFaults,
   lookAlikeFaults,
   colourFaults,
   listFaults,
+  rivalFaults,
 ];
 
 export const setFaults = (set: PictureSet) => GATES.flatMap((gate) => gate(set));

@@ -1,10 +1,15 @@
 import { distinct, groupBy } from '@/services/collections';
+import { picturesIn } from '@/services/figures/verbal/items';
 import { concepts } from './concepts';
 import { columnsOf, itemsOf, type PictureSet } from './pictureSet';
+import { thingNamed } from './things';
 import { COLOURS, STRIKING } from './things/features';
 import type { Thing } from './things/table';
+import { getTraits, isDistinctiveTrait } from './things/traits';
 
 const REALMS = ['animal', 'plant', 'food', 'person', 'body', 'natural'];
+
+const LIVING_REALMS = ['animal', 'plant', 'person', 'body'];
 
 const realmOf = ({ features }: Thing) => REALMS.find((realm) => features.includes(realm)) ?? 'made';
 
@@ -64,16 +69,46 @@ function otherConcepts([odd, ...members]: string[]): string[] {
   return [...leftOut, ...takenIn];
 }
 
+/** The traits and striking features of `item`. A pair has those of both pictures, in any order. */
+function getTags(item: string): string[] {
+  return picturesIn(item).flatMap((name) => {
+    const features = thingNamed(name).features.filter((feature) => STRIKING.has(feature));
+    const isLiving = features.some((feature) => LIVING_REALMS.includes(feature));
+    return [...features, ...getTraits(name), ...(isLiving ? ['living'] : [])];
+  });
+}
+
+/** Finds each member that is the only option without some tag. */
+function findMissingTagFaults({ odd, members }: PictureSet): string[] {
+  return distinct(getTags(odd.item)).flatMap((tag) => {
+    const untagged = members.filter((member) => !getTags(member).includes(tag));
+    return untagged.length === 1 ? [`rival: only ${untagged[0]} lacks "${tag}"`] : [];
+  });
+}
+
+/** Finds each single-picture member that is the only option with a distinctive trait. */
+function findUniqueTraitFaults(set: PictureSet): string[] {
+  const countOptions = (trait: string) =>
+    itemsOf(set).filter((item) => getTraits(item).includes(trait)).length;
+  return set.members.flatMap((member) =>
+    getTraits(member)
+      .filter((trait) => isDistinctiveTrait(trait) && countOptions(trait) === 1)
+      .map((trait) => `rival: only ${member} has "${trait}"`)
+  );
+}
+
 /** Every other idea by which a wrong option would be the odd one. */
 export function rivalFaults(set: PictureSet): string[] {
   const columns = columnsOf(set);
   const inPairs = columns.length > 1;
-  return [
+  return distinct([
     ...columns.flatMap((column) => [
       ...aloneLacks(column),
       ...aloneHas(column, inPairs),
       ...otherConcepts(column.map(({ name }) => name)),
     ]),
     ...(inPairs ? otherConcepts(itemsOf(set)) : []),
-  ];
+    ...findMissingTagFaults(set),
+    ...findUniqueTraitFaults(set),
+  ]);
 }

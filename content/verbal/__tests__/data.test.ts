@@ -5,6 +5,7 @@ import { concepts } from '../concepts';
 import { relationOf } from '../concepts/relations';
 import { claims } from '../rivals';
 import { catalogue } from '../things';
+import { traitAssignments } from '../things/traits';
 
 const names = catalogue.map(({ name }) => name);
 
@@ -13,6 +14,10 @@ describe('the catalogue', () => {
     expect(names.filter((name) => !/^[a-z]+$/.test(name))).toEqual([]);
     expect(distinct(names)).toHaveLength(catalogue.length);
     expect(distinct(catalogue.map(({ icon }) => icon))).toHaveLength(catalogue.length);
+  });
+
+  it('contains every thing that has a trait', () => {
+    expect(traitAssignments.filter(({ name }) => !names.includes(name))).toEqual([]);
   });
 
   it('gives every Spanish name its article', () => {

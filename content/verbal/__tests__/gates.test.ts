@@ -17,9 +17,9 @@ function faults(members, odd, grade = '3') {
 
 describe('a fair set', () => {
   it.each([
-    ['apple orange lemon strawberry', 'broccoli'],
+    ['apple orange grapes strawberry', 'broccoli'],
     ['chipmunk+peanut owl+mouse rooster+corn songbird+worm', 'cow+milk'],
-    ['alarm clock hourglass stopwatch', 'compass~stopwatch'],
+    ['alarm clock hourglass watch', 'trophy~hourglass'],
   ])('passes: %s and %s', (members, odd) => {
     expect(faults(members, odd)).toEqual([]);
   });
@@ -52,6 +52,44 @@ describe('the rival gate', () => {
     expect(faults('cow+milk bee+honey duck+egg sheep+yarn', 'rabbit+carrot')).toEqual(
       expect.arrayContaining(['rival: only bee has "bug"', 'rival: only yarn lacks "food"'])
     );
+  });
+});
+
+describe('the trait gate', () => {
+  it('rejects a member that alone lacks a trait', () => {
+    expect(faults('monkey raccoon cat orangutan', 'cow')).toContain(
+      'rival: only orangutan lacks "tail"'
+    );
+  });
+
+  it('rejects a member that alone has a distinctive trait', () => {
+    expect(faults('flamingo duck penguin goose', 'peacock')).toContain(
+      'rival: only penguin has "flightless"'
+    );
+  });
+
+  it('rejects a pair that alone lacks a feature in both of its pictures', () => {
+    expect(faults('apple+pie thread+dress lettuce+salad wheat+bread', 'knife+steak')).toContain(
+      'rival: only thread+dress lacks "food"'
+    );
+  });
+
+  it('counts the traits of a reversed pair', () => {
+    expect(faults('knife+bread key+lock scissors+paper pickaxe+rock', 'log+saw')).toContain(
+      'rival: only key+lock lacks "cutting"'
+    );
+  });
+});
+
+describe('the split gate', () => {
+  const splitFault = 'split: three are "bird" and two are "mammal"';
+
+  it('rejects three of one kind beside two of another', () => {
+    expect(faults('duck goose flamingo beaver', 'camel')).toContain(splitFault);
+  });
+
+  it('exempts a lure, which is paired with a member on purpose', () => {
+    expect(faults('duck goose flamingo beaver', 'camel~beaver')).not.toContain(splitFault);
   });
 });
 

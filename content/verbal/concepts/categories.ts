@@ -25,15 +25,18 @@ export const categories = conceptsOf('category', {
       bagel pie mango`,
   },
   clothes: {
-    grades: 'K',
+    grades: 'K-1',
     members: 'tshirt jeans scarf gloves coat socks dress shorts',
-    outsiders: 'bed basket umbrella suitcase sponge bathtub bowl lotion map soda calendar',
+    outsiders: `
+      bed basket umbrella suitcase sponge bathtub bowl lotion map soda calendar laptop toilet
+      shower tv notepad computer`,
   },
   shoe: {
     grades: 'K-1',
     members: 'flipflop shoe sneaker hikingboot heel sandal boot',
     outsiders: `
-      sunhat tophat gloves scarf tshirt dress glasses helmet gradcap sunglasses handbag purse`,
+      sunhat tophat gloves scarf tshirt dress glasses helmet gradcap sunglasses handbag purse
+      coat cap goggles shorts watch`,
   },
   hat: {
     grades: 'K-1',
@@ -41,42 +44,45 @@ export const categories = conceptsOf('category', {
     outsiders: 'sneaker boot sandal socks tshirt gloves hikingboot shoe dress coat',
   },
   vehicle: {
-    grades: 'K',
+    grades: 'K-1',
     members: `
       bus van taxi car pickup truck tractor train motorcycle sailboat ship airplane helicopter
       speedboat`,
     outsiders: `
-      house castle school mailbox slide tent couch pine hospital circus oak palm bathtub tv`,
+      house school slide couch pine circus oak palm bathtub tv toilet computer shower stoplight`,
   },
   instrument: {
     grades: 'K-1',
     members: `
       saxophone trumpet flute accordion guitar piano violin banjo harp drum maracas trombone conga`,
     outsiders: `
-      hammer racket scissors spoon camera wrench key teapot hourglass lotion hockey thermometer
-      stopwatch pen suitcase`,
+      hammer racket scissors spoon camera wrench teapot hourglass lotion hockey thermometer
+      stopwatch pen suitcase football softball magnifier crutch stethoscope fountainpen`,
   },
   tool: {
     grades: 'K-1',
     members: 'hammer axe saw wrench screwdriver shovel',
-    outsiders: 'trumpet flute trophy bell candle coin hockey violin maracas harp bottle lotion',
+    outsiders: `
+      trumpet flute trophy bell candle coin hockey violin maracas harp bottle lotion softball
+      pill watch`,
   },
   toy: {
     grades: 'K',
     members: 'yoyo kite puzzle teddy die soccer balloon controller',
-    outsiders: 'knife hammer key saw salt lotion newspaper alarm bowl handbag',
+    outsiders: `
+      knife hammer key saw salt lotion newspaper alarm bowl handbag notepad watch toilet cutlery`,
   },
   flower: {
     grades: 'K-1',
-    members: 'rose hibiscus sunflower daisy tulip hyacinth',
-    outsiders: 'pine palm leaf leaves sprout clover',
+    members: 'rose hibiscus sunflower daisy tulip hyacinth blossom',
+    outsiders: 'pine palm leaf leaves sprout clover fern oak',
   },
   plant: {
-    grades: 'K',
+    grades: 'K-1',
     members: 'rose sunflower tulip hyacinth hibiscus pine oak palm cactus fern sprout clover',
     outsiders: `
-      snail ladybug turtle feather umbrella cloud butterfly angelfish sun fly mosquito cricket
-      fish`,
+      snail ladybug turtle umbrella butterfly angelfish sun fly mosquito cricket fish star ant
+      bee planet snow`,
   },
   bird: {
     grades: 'K-1',
@@ -85,17 +91,17 @@ export const categories = conceptsOf('category', {
       crow`,
     outsiders: `
       rabbit cat turtle pig lizard raccoon kangaroo dog goat hedgehog orangutan ox elephant horse
-      angelfish otter sloth`,
+      angelfish sloth deer rhino leopard llama zebra tiger`,
   },
   bug: {
     grades: 'K-1',
     members: 'butterfly caterpillar ant bee beetle ladybug cricket mosquito fly cockroach',
-    outsiders: 'mouse turtle owl parrot chipmunk hedgehog crow angelfish fish flamingo',
+    outsiders: 'mouse owl parrot chipmunk hedgehog crow flamingo turkey duck goose chick rooster',
   },
   ball: {
-    grades: 'K',
-    members: 'soccer baseball basketball volleyball football',
-    outsiders: 'teddy die puzzle controller drum trophy gift alarm backpack cap stopwatch',
+    grades: 'K-1',
+    members: 'soccer baseball basketball volleyball football softball',
+    outsiders: 'teddy die puzzle controller drum trophy alarm backpack cap phone boot sneaker',
   },
   building: {
     grades: 'K-1',
@@ -107,7 +113,7 @@ export const categories = conceptsOf('category', {
   bodyPart: {
     grades: 'K',
     members: 'eye ear nose mouth tongue tooth foot leg hand arm',
-    outsiders: 'socks glasses sneaker cap toothbrush ring scarf boot sunhat hikingboot lotion',
+    outsiders: 'socks sneaker cap toothbrush ring scarf sunhat hikingboot lotion',
   },
   dessert: {
     grades: 'K-1',
@@ -118,7 +124,8 @@ export const categories = conceptsOf('category', {
     grades: 'K-1',
     members: 'bottle milk coffee soda juice',
     outsiders: `
-      pretzel popcorn bread pizza fries burger croissant taco salad cake cupcake bagel pie`,
+      pretzel popcorn bread pizza fries burger cake cupcake bagel pie doughnut chocolate corn
+      steak hotdog`,
   },
   food: {
     grades: 'K',
@@ -127,7 +134,7 @@ export const categories = conceptsOf('category', {
       spaghetti drumstick pretzel`,
     outsiders: `
       soap crayon balloon candle sponge die basketball volleyball lotion purse newspaper alarm
-      sunhat`,
+      sunhat notepad football softball phone camera watch`,
   },
   person: {
     grades: 'K',
@@ -138,17 +145,24 @@ export const categories = conceptsOf('category', {
     grades: 'K-1',
     members: 'purse handbag bags backpack briefcase suitcase',
     outsiders: `
-      umbrella book key teddy phone scissors watch newspaper laptop radio alarm telephone calendar
-      basketball tv`,
+      umbrella book key teddy scissors watch newspaper laptop radio alarm telephone calendar
+      basketball tv computer football`,
   },
   weather: {
     grades: 'K-1',
     members: 'rain snow storm tornado rainbow wind sun',
-    outsiders: 'mountain cactus sunflower hyacinth sprout hibiscus',
+    outsiders: 'cactus hyacinth sprout tulip oak',
   },
   boat: {
     grades: 'K',
-    members: 'sailboat canoe speedboat ship',
-    outsiders: 'bicycle scooter skateboard',
+    members: 'sailboat canoe speedboat ship ferry',
+    outsiders: 'bicycle scooter skateboard bus truck train car tractor van',
+  },
+  device: {
+    grades: 'K-1',
+    members: 'phone laptop computer tv camera headphones controller keyboard',
+    outsiders: `
+      book box basket drum teapot backpack candle notebook suitcase notepad bags boot soccer
+      toilet`,
   },
 });

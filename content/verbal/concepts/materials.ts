@@ -3,10 +3,10 @@ import { conceptsOf } from './define';
 export const materials = conceptsOf('material', {
   wood: {
     grades: '2-3',
-    members: 'chair door ladder log violin sled canoe pencil hockey abacus chest conga',
+    members: 'chair door ladder log violin sled canoe abacus',
     outsiders: `
-      jar wrench trumpet anchor tire scissors bell socks bicycle saxophone chain needle shower
-      toilet laptop soccer keyboard goggles`,
+      jar wrench trumpet anchor tire scissors bell socks saxophone chain needle laptop soccer
+      keyboard goggles shoe boot football teddy handbag vase`,
   },
   metal: {
     grades: '2-3',
@@ -15,33 +15,35 @@ export const materials = conceptsOf('material', {
       needle gear`,
     outsiders: `
       sponge crayon eraser yarn basket candle book violin soap newspaper basketball testtube
-      folder baseball volleyball map bills balloon sunhat`,
+      folder baseball volleyball map bills balloon sunhat notepad softball bags`,
   },
   paper: {
     grades: '2-3',
-    members: 'book newspaper letter map tissue bills ticket notepad calendar scroll folder',
+    members: 'book newspaper letter map ticket notepad calendar scroll folder paper notebook',
     outsiders: `
       pen paperclip soap pushpin magnifier sponge backpack laptop keyboard hourglass testtube
-      safetypin handbag stopwatch thermometer`,
+      safetypin handbag stopwatch thermometer razor phone stethoscope clicker syringe`,
   },
   cloth: {
     grades: '2-3',
-    members: 'tshirt jeans scarf socks dress cap backpack teddy bow coat labcoat',
-    outsiders: 'glasses helmet sunglasses box goggles newspaper bowl hourglass alarm',
+    members: 'tshirt jeans scarf socks dress cap coat labcoat gloves shorts',
+    outsiders: 'box goggles newspaper bowl hourglass alarm crown ring key bucket watch',
   },
   glass: {
     grades: '2-3',
     members: 'jar window mirror hourglass magnifier testtube',
-    outsiders: 'chair basket spoon broom key candle sponge box rope newspaper safetypin baseball',
+    outsiders: `
+      basket spoon key candle sponge box rope newspaper safetypin baseball notepad football
+      softball`,
   },
   flour: {
     grades: '2-3',
-    members: 'bread croissant baguette pretzel bagel pancakes waffle doughnut cookie pie pizza',
+    members: 'bread croissant baguette pretzel bagel pancakes waffle doughnut cookie pie',
     outsiders: 'cheese drumstick popcorn bacon salad potato steak lemon cherries peas pepper',
   },
-  milk: {
-    grades: '2',
-    members: 'cheese butter cone sundae flan',
-    outsiders: 'lollipop popcorn fries honey bacon rice salad snowcone drumstick',
+  water: {
+    grades: '2-3',
+    members: 'ice snowflake rain wave snowman snow',
+    outsiders: 'fire log mountain moon cactus volcano potato salt',
   },
 });

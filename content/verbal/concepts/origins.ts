@@ -2,88 +2,68 @@ import { conceptsOf } from './define';
 
 export const origins = conceptsOf('origin', {
   fromAnimals: {
-    grades: '3-4',
-    members: 'egg cheese honey bacon steak butter drumstick',
-    outsiders: `
-      bread rice popcorn fries peanut potato baguette pretzel corn avocado lemon peas pepper`,
+    grades: '3-5',
+    members: 'egg cheese honey bacon steak drumstick ham',
+    outsiders: 'bread rice popcorn fries potato baguette pretzel corn lemon peas pepper garlic',
   },
   fromPlants: {
     grades: '3-5',
-    members: 'rice popcorn fries bread peanut potato corn salad tomato coconut avocado baguette',
-    outsiders: 'egg cheese bacon steak butter drumstick friedegg',
+    members: 'rice peanut potato corn tomato coconut avocado carrot broccoli',
+    outsiders: 'cheese bacon steak drumstick friedegg ham',
   },
   onTrees: {
     grades: '3-4',
-    members: 'apple pear peach cherries orange lemon mango coconut avocado',
-    outsiders: `
-      strawberry watermelon carrot potato corn melon onion radish lettuce broccoli pineapple peas
-      pepper`,
+    members: 'apple pear peach cherries orange lemon mango',
+    outsiders: 'carrot potato corn onion radish lettuce broccoli peas pepper garlic',
   },
   belowGround: {
     grades: '3-4',
     members: 'carrot potato onion radish garlic',
     outsiders: 'tomato corn pepper broccoli peas lettuce apple pear lemon cherries',
   },
-  aboveGround: {
-    grades: '5',
-    members: 'corn pepper broccoli peas eggplant cucumber lettuce',
-    outsiders: 'carrot potato onion radish garlic',
-  },
   natural: {
     grades: '3-4',
-    members: `
-      mountain volcano rock rainbow cloud feather web nest snowflake tornado island seashell
-      cactus pine`,
+    members: 'mountain volcano rock feather web nest island seashell cactus pine oak leaf',
     outsiders: `
-      statue tent kite tire candle basket ladder lighthouse hut bowl hourglass ferriswheel balloon
-      lantern sunhat newspaper basketball`,
-  },
-  manMade: {
-    grades: '3-5',
-    members: `
-      statue tent umbrella tire castle basket ladder lighthouse vase chair ferriswheel bell hut
-      rope`,
-    outsiders: `
-      mountain rock web nest cactus seashell rainbow leaf palm sun sunflower lightning oak coral
-      earth`,
+      kite tire candle basket bowl hourglass ferriswheel balloon lantern sunhat newspaper truck
+      stoplight motorcycle laptop soccer toilet`,
   },
   fromTrees: {
     grades: '4-5',
-    members: 'log apple coconut leaf paper newspaper chair pencil cherries lemon box',
-    outsiders: 'egg key jar spoon coin cheese yarn bolt chain needle saxophone laptop keyboard',
+    members: 'log paper newspaper chair pencil box door ladder book',
+    outsiders: `
+      key jar spoon coin bolt chain needle saxophone laptop keyboard razor pushpin magnifier
+      phone camera`,
   },
   hatches: {
     grades: '3-5',
-    members: `
-      turtle crocodile snake lizard penguin duck owl rooster fish eagle flamingo parrot peacock
-      angelfish`,
-    outsiders: 'rabbit cat dog tiger monkey bat otter beaver pig dolphin ox horse goat sloth',
+    members: 'turtle lizard penguin duck owl fish eagle flamingo parrot angelfish goose swan',
+    outsiders: `
+      rabbit cat dog tiger monkey beaver pig horse goat sloth deer llama leopard zebra rhino`,
   },
   fromSea: {
     grades: '3-4',
-    members: 'seashell coral crab shrimp lobster fish squid octopus',
-    outsiders: 'nest cactus web leaf beetle bee butterfly sunflower mosquito',
+    members: 'coral crab shrimp lobster squid octopus jellyfish',
+    outsiders: 'nest cactus web leaf beetle bee butterfly sunflower mosquito ant tulip rose',
   },
   fromSeed: {
-    grades: '3',
+    grades: '3-4',
     members: 'sunflower oak tomato corn pine sprout pepper daisy palm peas wheat',
-    outsiders: 'rock egg cheese seashell feather snowflake steak web coral butterfly bee',
+    outsiders: 'rock seashell feather snowflake web coral butterfly bee',
   },
   fromGrain: {
     grades: '4-5',
     members: 'bread spaghetti popcorn rice pretzel pancakes waffle baguette bagel',
-    outsiders: 'cheese bacon steak butter salad honey lemon cherries pepper',
+    outsiders: 'cheese bacon steak butter salad honey lemon cherries pepper ham',
   },
   prepared: {
-    grades: '3',
-    members: 'pizza sandwich stew spaghetti pie cookie taco pancakes burrito sushi flan soup',
-    outsiders: 'carrot banana tomato corn broccoli pear eggplant peas mango lemon cherries pepper',
+    grades: '3-4',
+    members: 'pizza sandwich spaghetti pie cookie taco pancakes burrito',
+    outsiders: 'carrot banana tomato corn broccoli pear peas mango lemon cherries pepper',
   },
   picked: {
-    grades: '3',
-    members: `
-      apple banana tomato corn grapes pepper peas cherries eggplant blueberries pineapple lemon
-      broccoli`,
-    outsiders: 'pretzel croissant candy bagel lollipop waffle cupcake cake pie',
+    grades: '3-4',
+    members: 'apple banana tomato corn grapes pepper cherries blueberries pineapple lemon',
+    outsiders: 'pretzel croissant candy bagel lollipop waffle cupcake cake pie doughnut',
   },
 });

@@ -13,73 +13,77 @@ export const parts = conceptsOf('part', {
     members: `
       butterfly bee fly mosquito bat dove eagle owl parrot songbird crow duck rooster swan goose
       flamingo`,
-    outsiders: 'caterpillar mouse chipmunk turtle scorpion raccoon gorilla angelfish sloth',
+    outsiders: `
+      caterpillar mouse chipmunk turtle raccoon gorilla angelfish sloth deer llama leopard rhino
+      zebra`,
   },
   fourLegs: {
     grades: 'K-2',
     members: `
-      dog cat horse cow pig sheep goat zebra deer camel turtle lizard tiger leopard raccoon donkey
-      llama skunk ox bison giraffe rhino hippo elephant`,
-    outsiders: 'flamingo goose penguin parrot owl crow swan dove songbird',
+      dog cat horse cow pig sheep goat deer camel turtle lizard tiger leopard raccoon llama skunk
+      ox giraffe rhino hippo elephant ram`,
+    outsiders: 'flamingo goose parrot owl crow swan dove songbird turkey rooster',
   },
   horns: {
     grades: 'K-2',
-    members: 'deer bison ox cow goat rhino',
-    outsiders: 'horse pig zebra camel hippo dog donkey llama tiger kangaroo',
+    members: 'deer bison ox goat rhino ram',
+    outsiders: 'horse pig zebra camel hippo dog llama tiger kangaroo',
   },
   fins: {
     grades: 'K-1',
     members: 'whale dolphin orca fish angelfish puffer shark',
-    outsiders: 'octopus jellyfish crab lobster',
-  },
-  shell: {
-    grades: 'K',
-    members: 'turtle snail crab lobster shrimp',
-    outsiders: 'worm fish octopus jellyfish lizard mouse caterpillar seal angelfish rabbit dolphin',
+    outsiders: 'octopus crab lobster',
   },
   fur: {
     grades: 'K-2',
     members: `
       dog cat raccoon tiger leopard rabbit chipmunk monkey gorilla skunk mouse beaver kangaroo
-      llama orangutan`,
+      orangutan`,
     outsiders: `
-      turtle lizard crocodile rooster peacock beetle parrot snake fish angelfish owl crow puffer`,
+      turtle lizard crocodile rooster peacock beetle parrot snake fish angelfish owl crow puffer
+      turkey duck goose`,
   },
   leafy: {
     grades: 'K-1',
     members: 'oak palm fern sprout tulip sunflower rose carrot radish pineapple hyacinth',
-    outsiders: 'rock feather snowflake moon sun earth lightning butterfly',
+    outsiders: 'feather snowflake moon sun earth lightning star planet',
   },
   handle: {
     grades: 'K-2',
-    members: 'bucket basket handbag briefcase suitcase bags toolbox',
-    outsiders: 'box jar book soap newspaper calendar folder volleyball map laptop books drum',
+    members: 'bucket basket handbag briefcase bags toolbox',
+    outsiders: `
+      box jar book soap newspaper calendar folder volleyball map laptop books drum notepad
+      football softball soccer`,
   },
   screen: {
     grades: 'K-2',
     members: 'phone laptop computer tv',
-    outsiders: 'flashlight microphone headphones megaphone plug',
+    outsiders: 'flashlight microphone headphones megaphone',
   },
   buttons: {
     grades: 'K-2',
-    members: 'telephone keyboard controller laptop radio camera clicker',
+    members: 'telephone keyboard controller laptop camera clicker',
     outsiders: `
-      box painting drum notebook newspaper map folder bills basketball volleyball books handbag`,
-  },
-  windows: {
-    grades: '1-2',
-    members: 'house school offices hospital bus car van ship truck',
-    outsiders: 'bicycle scooter motorcycle canoe slide sled',
-  },
-  noLegs: {
-    grades: 'K-2',
-    members: 'snake worm snail fish shark dolphin whale angelfish puffer',
-    outsiders: 'lizard crab turtle cricket bee mosquito fly flamingo owl',
+      box painting drum notebook newspaper map folder bills basketball volleyball books handbag
+      notepad football softball bags soccer`,
   },
   tail: {
-    grades: 'K-1',
-    members: `
-      monkey cat mouse tiger horse kangaroo lizard crocodile skunk raccoon chipmunk leopard beaver`,
+    grades: 'K',
+    members: 'monkey cat mouse tiger horse kangaroo lizard crocodile skunk raccoon leopard beaver',
     outsiders: 'ladybug ant crab beetle fly cricket cockroach octopus',
+  },
+  feathers: {
+    grades: '1-2',
+    members: 'turkey rooster songbird eagle duck swan owl flamingo peacock parrot goose crow',
+    outsiders: `
+      rabbit cat turtle lizard chipmunk raccoon monkey fish dog mouse deer llama zebra leopard
+      rhino`,
+  },
+  pages: {
+    grades: 'K-2',
+    members: 'book notebook notepad newspaper calendar books',
+    outsiders: `
+      box drum soap gift bucket die lock suitcase teapot toolbox radio camera football softball
+      magnifier bags pushpin watch`,
   },
 });

@@ -3,19 +3,18 @@ import { conceptsOf } from './define';
 export const properties = conceptsOf('property', {
   melts: {
     grades: '4-5',
-    members: 'ice snowman cone butter chocolate candle snowcone cheese',
-    outsiders: 'rice book basket popcorn drumstick broom baguette bagel newspaper peas',
+    members: 'ice snowman cone chocolate snowcone snowflake sundae',
+    outsiders: 'backpack oak basket book baguette bagel bucket volleyball peas',
   },
   usedUp: {
     grades: '4-5',
-    members: 'candle soap pencil crayon eraser tissue thread lotion',
-    outsiders: `
-      ruler key spoon mirror hammer paperclip needle hourglass backpack testtube microscope purse`,
+    members: 'candle soap pencil crayon eraser tissue',
+    outsiders: 'key hammer wrench lock bell magnifier telescope stethoscope',
   },
   airFilled: {
-    grades: '4',
-    members: 'balloon tire soccer basketball volleyball football bubbles',
-    outsiders: 'yoyo die coin yarn pawn anchor puzzle paddle hockey chain',
+    grades: '4-5',
+    members: 'balloon tire soccer basketball volleyball football',
+    outsiders: 'coin anchor paddle hockey chain camera magnifier pushpin phone poolball',
   },
   muscle: {
     grades: '4-5',
@@ -23,147 +22,109 @@ export const properties = conceptsOf('property', {
     outsiders: 'motorcycle moped car speedboat tractor bus racecar van policecar pickup ambulance',
   },
   electric: {
-    grades: '4',
+    grades: '4-5',
     members: `
-      bulb flashlight tv radio laptop printer phone microphone stoplight camcorder controller
-      computer telephone keyboard headphones megaphone siren`,
+      bulb flashlight tv radio laptop printer phone microphone camcorder controller computer
+      telephone keyboard headphones megaphone`,
     outsiders: `
-      candle book hourglass abacus magnifier bell broom mirror scissors pencil newspaper map
-      calendar backpack testtube saxophone suitcase folder`,
-  },
-  unplugged: {
-    grades: '5',
-    members: `
-      candle book hourglass abacus magnifier bell broom scissors compass drum hammer violin`,
-    outsiders: `
-      flashlight tv radio laptop printer phone microphone camcorder bulb computer keyboard siren
-      controller clicker`,
+      book hourglass abacus map calendar backpack testtube suitcase folder axe bucket bell`,
   },
   seeThrough: {
     grades: '4-5',
-    members: 'window jar magnifier ice bubbles testtube hourglass glasses goggles',
-    outsiders: 'box teapot book bucket vase spoon helmet newspaper basketball suitcase boot sunhat',
+    members: 'window jar magnifier ice testtube hourglass glasses goggles',
+    outsiders: 'box teapot book bucket vase spoon helmet suitcase sunhat softball backpack',
   },
   pointed: {
-    grades: '5',
-    members: 'needle pushpin cactus hedgehog puffer safetypin hook knife scissors rose',
-    outsiders: `
-      spoon sponge eraser rabbit yarn tulip coin soap worm lotion baseball balloon testtube purse
-      volleyball`,
+    grades: '4-5',
+    members: 'needle pushpin cactus hedgehog puffer safetypin hook knife scissors syringe',
+    outsiders: 'volleyball pill bandage stethoscope backpack soap tulip baseball sponge balloon',
   },
   hot: {
     grades: '4-5',
-    members: 'sun fire candle volcano coffee stew soup lightning',
-    outsiders: 'moon milk cloud vase juice soda bowl',
+    members: 'sun fire candle coffee stew soup',
+    outsiders: 'ice snowman snowflake juice soda snow',
   },
   cold: {
     grades: '4-5',
     members: 'ice snowman snowflake cone snowcone sundae peak',
-    outsiders: 'cupcake candle rock pie salt lollipop volcano cookie cake',
+    outsiders: 'cupcake candle rock pie salt lollipop volcano cake',
   },
   soft: {
     grades: '4',
     members: 'teddy yarn sponge scarf socks tissue bow gloves',
     outsiders: `
       key die hammer helmet jar lock bolt spoon bowl testtube alarm stopwatch chain microscope
-      telephone`,
-  },
-  hard: {
-    grades: '4',
-    members: 'key die hammer helmet jar coin lock bolt gem crown vase',
-    outsiders: 'teddy yarn scarf socks tissue bow gloves cap',
+      telephone phone camera pushpin magnifier`,
   },
   alive: {
     grades: '4',
     members: `
       oak cactus tulip sprout snail worm butterfly fish jellyfish palm turtle sunflower owl`,
-    outsiders: 'rock cloud fire snowflake volcano sun tornado moon water lightning',
-  },
-  opens: {
-    grades: '4-5',
-    members: 'door window umbrella book scissors lock fan safetypin suitcase jar purse',
-    outsiders: `
-      ruler candle chair pencil bell basketball soccer baseball paddle thermometer pickaxe
-      setsquare volleyball`,
+    outsiders: 'rock fire snowflake volcano sun tornado moon water lightning star planet snow',
   },
   twos: {
-    grades: '4-5',
-    members: 'socks gloves slippers chopsticks maracas boot sneaker iceskate',
+    grades: '4',
+    members: 'socks gloves slippers chopsticks maracas',
     outsiders: 'scarf cap tshirt spoon trumpet sunhat saxophone',
   },
   bodyTwos: {
     grades: '4-5',
-    members: 'eye ear foot leg hand arm lungs',
-    outsiders: 'nose mouth tongue heart brain',
+    members: 'eye ear foot leg hand arm',
+    outsiders: 'nose tongue',
   },
   spins: {
     grades: '5',
-    members: 'tire ferriswheel gear yoyo carousel discoball',
-    outsiders: 'slide ladder magnet teddy barrier tent pawn circus hut paddle hockey chest',
-  },
-  floats: {
-    grades: '4',
-    members: 'sailboat canoe lifering log leaf feather soccer basketball',
-    outsiders: 'anchor rock key coin bolt hammer wrench chain',
+    members: 'tire ferriswheel gear yoyo discoball',
+    outsiders: 'ladder magnet teddy barrier tent pawn hut hockey chest',
   },
   sinks: {
     grades: '5',
-    members: 'anchor rock key coin bolt hammer gem spoon seashell lock',
-    outsiders: 'lifering log balloon volleyball pencil soccer',
+    members: 'anchor rock key coin bolt hammer spoon lock wrench',
+    outsiders: 'lifering log balloon volleyball',
   },
   fragile: {
     grades: '4-5',
-    members: 'vase jar mirror teapot hourglass testtube plate',
-    outsiders: `
-      sponge basket key spoon bucket broom teddy rope newspaper backpack handbag soccer cap sunhat`,
+    members: 'vase jar mirror teapot hourglass testtube bulb',
+    outsiders: 'key spoon broom teddy rope backpack handbag soccer cap sunhat bags boot',
   },
   absorbs: {
-    grades: '4-5',
-    members: 'sponge tissue socks tshirt newspaper scarf teddy yarn',
-    outsiders: `
-      spoon key jar coin umbrella helmet comb glasses testtube goggles hourglass safetypin balloon
-      chain`,
-  },
-  bends: {
     grades: '4',
-    members: 'rope scarf paper bow socks newspaper bills thread',
-    outsiders: 'key coin jar helmet bolt vase hourglass testtube pickaxe alarm microscope',
+    members: 'socks tshirt scarf teddy yarn gloves',
+    outsiders: 'spoon key jar coin testtube hourglass chain magnifier pushpin watch',
   },
   fuel: {
-    grades: '5',
-    members: 'car bus motorcycle airplane helicopter speedboat ship tractor rocket moped truck',
-    outsiders: 'bicycle sailboat canoe scooter sled parachute wheelchair',
+    grades: '4-5',
+    members: 'car bus motorcycle airplane helicopter speedboat ship moped truck',
+    outsiders: 'bicycle sailboat canoe scooter sled parachute',
   },
   sphere: {
     grades: '4-5',
     members: 'orange basketball baseball earth fullmoon yarn discoball melon soccer',
-    outsiders: 'coin cookie disc plate pancakes compass',
+    outsiders: 'die box football egg banana can pear carrot phone laptop notepad corn',
   },
-  hole: {
+  water: {
     grades: '4-5',
-    members: 'doughnut bagel lifering ring gear tissue pretzel',
-    outsiders: `
-      cookie baseball pancakes plate discoball pie basketball volleyball soccer cake burger`,
+    members: 'ice snowflake rain wave snowman snow',
+    outsiders: 'rock fire log moon star leaf feather volcano potato carrot egg',
   },
-  folds: {
+  magnetic: {
     grades: '4-5',
-    members: 'umbrella fan map tent newspaper tshirt letter jeans',
-    outsiders: 'vase hammer bucket helmet bell jar trophy teapot bowl testtube lotion alarm radio',
+    members: 'paperclip bolt needle safetypin chain wrench gear',
+    outsiders: 'eraser crayon yarn feather candle die newspaper balloon soap',
   },
-  burns: {
+  shiny: {
     grades: '4-5',
-    members: 'log candle newspaper leaf box paper pencil broom',
-    outsiders: 'rock key anchor jar bolt coin testtube safetypin chain needle',
+    members: 'gem coin trophy crown ring discoball medal bell',
+    outsiders: 'socks log box basket broom rope softball',
   },
-  hollow: {
-    grades: '5',
-    members: 'drum bell vase jar basketball flute bucket balloon box',
-    outsiders: 'hammer die eraser crayon coin soap candle magnet pickaxe paddle hockey',
-  },
-  staysPut: {
+  rectangle: {
     grades: '4',
-    members: 'mountain oak house lighthouse statue castle cactus volcano pine factory',
-    outsiders: `
-      cloud ship train tornado bus tractor sailboat truck ambulance van helicopter pickup`,
+    members: 'door phone letter bills card ticket keyboard notebook',
+    outsiders: 'coin setsquare compass soccer lifering tire',
+  },
+  cylinder: {
+    grades: '4-5',
+    members: 'can battery drum log tissue candle thread jar',
+    outsiders: 'die box gift closedbook briefcase setsquare toolbox letter',
   },
 });

@@ -3,13 +3,13 @@ import { conceptsOf } from './define';
 export const subcategories = conceptsOf('subcategory', {
   insect: {
     grades: '2-3',
-    members: 'butterfly ant bee beetle ladybug cricket cockroach mosquito fly',
-    outsiders: 'snail worm spider scorpion crab lizard',
+    members: 'ant bee beetle ladybug cricket cockroach mosquito fly',
+    outsiders: 'snail worm crab lizard',
   },
   mammal: {
     grades: '3',
     members: 'dog cow horse elephant monkey mouse rabbit tiger giraffe kangaroo pig leopard beaver',
-    outsiders: 'crocodile turtle lizard penguin rooster turkey flamingo swan angelfish',
+    outsiders: 'crocodile turtle lizard rooster turkey flamingo swan angelfish',
   },
   strings: {
     grades: '2-3',
@@ -19,32 +19,27 @@ export const subcategories = conceptsOf('subcategory', {
   twoWheels: {
     grades: '2-3',
     members: 'bicycle scooter motorcycle moped',
-    outsiders: 'car taxi pickup tractor van',
+    outsiders: 'car taxi pickup van',
   },
   fourWheels: {
     grades: '2-3',
     members: 'car taxi pickup van policecar racecar tractor ambulance skateboard',
     outsiders: 'bicycle scooter motorcycle moped',
   },
-  aircraft: {
-    grades: '2-3',
-    members: 'airplane propplane helicopter rocket parachute',
-    outsiders: 'sailboat ship train racecar speedboat bus canoe sled bicycle ambulance policecar',
-  },
   bread: {
     grades: '2-3',
     members: 'bread croissant baguette pretzel bagel',
-    outsiders: 'drumstick potato cheese peanut coconut lemon pepper',
+    outsiders: 'drumstick cheese coconut lemon pepper',
   },
   meat: {
     grades: '2-3',
-    members: 'drumstick bacon burger hotdog taco',
-    outsiders: 'fries pretzel popcorn cheese rice pancakes waffle baguette bagel cake cupcake',
+    members: 'drumstick bacon steak ham burger hotdog',
+    outsiders: 'pretzel popcorn cheese rice pancakes waffle baguette bagel cake cupcake corn',
   },
   face: {
     grades: '2-3',
-    members: 'eye ear nose mouth tongue tooth brain',
-    outsiders: 'foot leg hand arm',
+    members: 'eye ear nose mouth tongue',
+    outsiders: 'foot leg arm',
   },
   organ: {
     grades: '3',
@@ -53,60 +48,80 @@ export const subcategories = conceptsOf('subcategory', {
   },
   outerPart: {
     grades: '2-3',
-    members: 'eye ear nose mouth foot leg hand arm',
+    members: 'eye ear foot leg hand arm',
     outsiders: 'brain heart lungs bone',
-  },
-  waterBird: {
-    grades: '3',
-    members: 'duck swan goose flamingo penguin',
-    outsiders: 'owl parrot rooster turkey crow peacock dove songbird',
   },
   hoofs: {
     grades: '2-3',
-    members: 'horse donkey zebra deer bison ox cow sheep goat pig giraffe',
+    members: 'horse deer ox cow sheep goat pig giraffe ram',
     outsiders: `
-      dog cat tiger leopard rabbit raccoon skunk gorilla kangaroo beaver chipmunk orangutan otter`,
+      dog cat tiger leopard rabbit raccoon skunk gorilla kangaroo beaver chipmunk orangutan`,
   },
   computing: {
     grades: '2-3',
     members: 'laptop computer printer keyboard clicker',
-    outsiders: 'flashlight radio telephone megaphone bulb siren',
+    outsiders: 'flashlight radio telephone megaphone bulb siren stoplight',
   },
   eyewear: {
     grades: '2-3',
     members: 'glasses sunglasses goggles cap helmet crown sunhat tophat gradcap',
-    outsiders: 'gloves socks vest boxing jeans heel slippers hikingboot',
-  },
-  savory: {
-    grades: '2-3',
-    members: 'fries pretzel popcorn pizza bacon hotdog cheese taco burger burrito',
-    outsiders: 'doughnut cookie cupcake lollipop chocolate candy slice flan cake pie',
+    outsiders: 'gloves socks boxing jeans heel slippers hikingboot',
   },
   fish: {
     grades: '3',
     members: 'fish angelfish puffer shark',
     outsiders: 'octopus jellyfish squid seal',
   },
-  adult: {
-    grades: '2',
-    members: 'man woman grandpa grandma',
-    outsiders: 'boy girl baby',
-  },
   baked: {
     grades: '2-3',
     members: 'bread croissant baguette cookie cake cupcake pie pretzel slice bagel',
-    outsiders: 'lollipop candy cone snowcone salad sundae honey sushi butter cherries lemon',
+    outsiders: 'snowcone salad sushi lemon broccoli carrot corn radish',
   },
   space: {
     grades: '2-3',
-    members: 'sun moon star planet earth fullmoon',
-    outsiders: 'rainbow tornado rain volcano storm lightning',
+    members: 'sun moon star planet fullmoon comet',
+    outsiders: 'rainbow tornado rain volcano storm snow',
   },
   labTool: {
-    grades: '3',
+    grades: '2-3',
     members: 'microscope telescope testtube magnifier thermometer scale magnet',
     outsiders: `
-      trumpet plunger comb racket teapot trophy yoyo maracas saxophone paddle purse banjo handbag
-      lotion harp`,
+      plunger racket teapot trophy maracas saxophone paddle purse banjo handbag lotion harp
+      football softball lantern razor`,
+  },
+  boat: {
+    grades: '2-3',
+    members: 'sailboat canoe speedboat ship ferry',
+    outsiders: 'car train airplane bus helicopter truck tractor motorcycle firetruck taxi',
+  },
+  ball: {
+    grades: '2',
+    members: 'soccer baseball basketball volleyball softball football',
+    outsiders: 'boxing iceskate goal skateboard controller puzzle sneaker',
+  },
+  shoe: {
+    grades: '2-3',
+    members: 'shoe sneaker hikingboot heel sandal boot iceskate rollerskate slippers',
+    outsiders: 'gloves helmet cap scarf vest goggles sunhat jeans coat tophat',
+  },
+  engine: {
+    grades: '2-3',
+    members: 'car bus truck tractor motorcycle moped taxi van pickup racecar',
+    outsiders: 'bicycle scooter skateboard wheelchair',
+  },
+  fruit: {
+    grades: '2',
+    members: 'grapes orange banana pineapple mango apple pear peach cherries strawberry',
+    outsiders: 'carrot potato onion broccoli lettuce radish garlic',
+  },
+  vegetable: {
+    grades: '2-3',
+    members: 'carrot broccoli lettuce peas onion radish corn pepper eggplant',
+    outsiders: 'grapes apple strawberry cherries pineapple orange peach banana',
+  },
+  flower: {
+    grades: '2',
+    members: 'rose hibiscus sunflower tulip hyacinth blossom daisy',
+    outsiders: 'fern cactus sprout leaf',
   },
 });

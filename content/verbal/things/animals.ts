@@ -10,13 +10,13 @@ export const animals = [
     tiger | a tiger | el tigre | K | orange fierce big
     leopard | a leopard | el leopardo | K | yellow fierce big
     horse | a horse | el caballo | K | brown tame hoofs big
-    donkey | a donkey | el burro | 1 | grey tame hoofs big
     zebra | a zebra | la cebra | K | black white hoofs big
     deer | a deer | el venado | K | brown hoofs horns big
     bison | a bison | el bisonte | 1 | brown hoofs horns big
     ox | a bull | el toro | K | brown tame hoofs horns big
     cow | a cow | la vaca | K | black white tame hoofs horns big
     sheep=ewe | a sheep | la oveja | K | white tame hoofs
+    ram | a ram | el carnero | 1 | white tame hoofs horns
     goat | a goat | la cabra | K | brown tame hoofs horns
     camel | a camel | el camello | K | yellow hoofs big
     llama | a llama | la llama | 1 | white tame hoofs big
@@ -26,7 +26,6 @@ export const animals = [
     chipmunk | a chipmunk | la ardilla | K | brown small
     beaver | a beaver | el castor | 1 | brown small water
     hedgehog | a hedgehog | el erizo | K | brown small sharp
-    otter | an otter | la nutria | 2 | brown small water
     skunk | a skunk | el zorrillo | K | black white small`
   ),
   table(

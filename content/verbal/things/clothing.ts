@@ -14,7 +14,7 @@ export const clothing = [
     swimsuit=one-piece-swimsuit | a swimsuit | el traje de baño | K | blue water
     shorts | shorts (pl) | el pantalón corto | K | blue
     vest=safety-vest | a safety vest | el chaleco | 2 | orange
-    labcoat=lab-coat | a lab coat | la bata | 2 | white science
+    labcoat=lab-coat | a lab coat | la bata de laboratorio | 2 | white science
     tanktop=running-shirt | a tank top | la camiseta deportiva | 1 | blue sport`
   ),
   table(
@@ -23,10 +23,10 @@ export const clothing = [
     flipflop=thong-sandal | a flip-flop | la chancla | K | blue
     shoe=mans-shoe | a shoe | el zapato | K | brown
     sneaker=running-shoe | a sneaker | el zapato deportivo | K | blue
-    hikingboot=hiking-boot | a hiking boot | el botín | K | brown
+    hikingboot=hiking-boot | a hiking boot | la bota de montaña | K | brown
     heel=high-heeled-shoe | a high heel | el zapato de tacón | K | red
     sandal=womans-sandal | a sandal | la sandalia | K | brown
-    slippers=ballet-shoes | ballet shoes (pl) | las zapatillas | 2 | pink twin
+    slippers=ballet-shoes | ballet shoes (pl) | las zapatillas de ballet | 2 | pink twin
     boot=womans-boot | a boot | la bota | K | brown`
   ),
   table(
@@ -44,7 +44,7 @@ export const clothing = [
     `
     glasses | glasses (pl) | los anteojos | K | glass twin
     sunglasses | sunglasses (pl) | los lentes de sol | K | black glass twin
-    goggles | goggles (pl) | las gafas protectoras | 2 | grey glass science
+    goggles | goggles (pl) | los lentes de protección | 2 | grey glass science
     ring | a ring | el anillo | K | grey metal round treasure small`
   ),
   table(

@@ -65,8 +65,7 @@ export const foods = [
     sundae=ice-cream | a sundae | la copa de helado | K | white frozen dairy
     chocolate=chocolate-bar | chocolate | el chocolate | K | brown
     candy | candy | el caramelo | K | pink
-    lollipop | a lollipop | la paleta | K | round
-    flan=custard | flan | el flan | 2 | yellow dairy
+    lollipop | a lollipop | la paleta de caramelo | K | round
     honey=honey-pot | honey | la miel | 1 | yellow brown`
   ),
   table(
@@ -75,7 +74,8 @@ export const foods = [
     cheese=cheese-wedge | cheese | el queso | K | yellow dairy
     butter | butter | la mantequilla | 1 | yellow dairy
     drumstick=poultry-leg | a chicken leg | la pierna de pollo | K | brown meat hot
-    steak=cut-of-meat | meat | la carne | K | red meat
+    steak=cut-of-meat | a steak | el bistec | K | red meat
+    ham=meat-on-bone | ham | el jamón | 2 | brown meat hot
     bacon | bacon | el tocino | 1 | red meat hot
     burger=hamburger | a burger | la hamburguesa | K | brown meat hot
     fries=french-fries | fries (pl) | las papas fritas | K | yellow red hot
@@ -92,15 +92,16 @@ export const foods = [
     rice=cooked-rice | rice | el arroz | 1 | white hot
     soup=steaming-bowl | soup | la sopa | K | white hot
     spaghetti | spaghetti | el espagueti | K | yellow hot
-    sushi | sushi | el sushi | 3 | red`
+    sushi | sushi | el sushi | 3 | red
+    can=canned-food | a can | la lata | 2 | yellow metal held`
   ),
   table(
     'drink food held hollow',
     `
     bottle=baby-bottle | a baby bottle | el biberón | K | white dairy
     milk=glass-of-milk | milk | la leche | K | white dairy glass
-    coffee=hot-beverage | coffee | el café | K | white hot
-    soda=cup-with-straw | a soda | el refresco | K | blue
+    coffee=hot-beverage | a cup of coffee | la taza de café | K | white hot
+    soda=cup-with-straw | a cup of soda | el vaso de refresco | K | blue
     juice=beverage-box | juice | el jugo | K | green`
   ),
 ].flat();

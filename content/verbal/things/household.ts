@@ -18,14 +18,14 @@ export const household = [
     toilet | a toilet | el inodoro | K | white big water
     shower | a shower | la ducha | K | grey metal water
     bathtub | a bathtub | la bañera | K | white big water hollow
-    plunger | a plunger | el destapador | 2 | red held long tool
+    plunger | a plunger | el destapacaños | 2 | red held long tool
     lotion=lotion-bottle | liquid soap | el jabón líquido | K | green held
     tissue=roll-of-paper | toilet paper | el papel higiénico | K | white paper soft held
     soap | soap | el jabón | K | pink held
     toothbrush | a toothbrush | el cepillo de dientes | K | orange held long
     sponge | a sponge | la esponja | K | yellow soft held
-    comb=hair-pick | a comb | el peine | 2 | black held
-    mirror | a mirror | el espejo | K | blue glass`
+    mirror | a mirror | el espejo | K | blue glass
+    razor | a razor | la rasuradora | 2 | grey metal held long sharp tool`
   ),
   table(
     'kitchen household held',
@@ -39,7 +39,7 @@ export const household = [
     knife=kitchen-knife | a knife | el cuchillo | K | grey metal long sharp tool
     jar | a jar | el frasco | K | blue glass hollow
     salt | a salt shaker | el salero | K | white glass
-    ice | ice | el hielo | K | blue frozen boxy food`
+    ice | ice | el hielo | K | blue frozen boxy`
   ),
   table(
     'household',
@@ -54,13 +54,15 @@ export const household = [
     trashcan=wastebasket | a trash can | el bote de basura | K | grey hollow
     box=package | a box | la caja | K | brown paper hollow boxy held
     umbrella | an umbrella | el paraguas | K | purple held cloth
+    closedumbrella=closed-umbrella | a closed umbrella | el paraguas cerrado | 3 | purple held cloth
     parasol=beach-with-umbrella | a beach umbrella | la sombrilla | K | red cloth
     fan=folding-hand-fan | a fan | el abanico | 2 | red held paper
     extinguisher=fire-extinguisher | an extinguisher | el extintor | 2 | red metal held
     key | a key | la llave | K | yellow metal held small
     lock=locked | a lock | el candado | K | yellow metal held
+    openlock=unlocked | an open lock | el candado abierto | 3 | yellow metal held
     bell | a bell | la campana | K | yellow metal sound held
-    deskbell=bellhop-bell | a desk bell | el timbre | 2 | yellow metal sound held`
+    deskbell=bellhop-bell | a desk bell | el timbre de mesa | 2 | yellow metal sound held`
   ),
   table(
     'clock household held',
@@ -69,6 +71,7 @@ export const household = [
     watch | a watch | el reloj de pulsera | K | grey round
     alarm=alarm-clock | an alarm clock | el despertador | K | red round sound
     stopwatch | a stopwatch | el cronómetro | K | grey round metal
+    timer=timer-clock | a timer | el temporizador | 1 | white round sound
     clock=mantelpiece-clock | a clock | el reloj de mesa | K | brown wood`
   ),
   table(
@@ -81,7 +84,7 @@ export const household = [
     tv=television | a TV | el televisor | K | black boxy sound light household
     printer | a printer | la impresora | 2 | grey boxy
     keyboard | a keyboard | el teclado | K | grey boxy
-    clicker=computer-mouse | a mouse | el ratón | 2 | white held
+    clicker=computer-mouse | a computer mouse | el ratón de computadora | 2 | white held
     radio | a radio | la radio | K | yellow boxy sound household
     camera | a camera | la cámara | K | black held boxy
     camcorder=video-camera | a video camera | la videocámara | 2 | grey held
@@ -90,6 +93,7 @@ export const household = [
     megaphone=loudspeaker | a megaphone | el megáfono | 2 | red held sound
     flashlight | a flashlight | la linterna | K | blue held light long household
     battery | a battery | la pila | 2 | green held small
+    lowbattery=low-battery | a drained battery | la pila agotada | 3 | grey held small
     plug=electric-plug | a plug | el enchufe | 2 | black held`
   ),
 ].flat();

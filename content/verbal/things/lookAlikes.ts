@@ -24,6 +24,9 @@ const LOOK_ALIKES = [
   'snow snowflake',
   'paper notepad',
   'fly mosquito',
+  'baseball softball',
+  'boy man',
+  'girl woman',
 ].map(wordsOf);
 
 const groupOf = new Map(LOOK_ALIKES.flatMap((group) => group.map((name) => [name, group])));

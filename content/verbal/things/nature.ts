@@ -10,6 +10,8 @@ export const nature = [
     daisy=blossom | a daisy | la margarita | K | yellow
     tulip | a tulip | el tulipán | K | pink
     hyacinth | a hyacinth | el jacinto | K | purple
+    blossom=cherry-blossom | a cherry blossom | la flor de cerezo | K | pink
+    wiltedrose=wilted-flower | a wilted rose | la rosa marchita | 3 | red
     bouquet | a bouquet | el ramo | K | pink held`
   ),
   table(
@@ -17,6 +19,7 @@ export const nature = [
     `
     pine=evergreen-tree | a pine tree | el pino | K | green
     oak=deciduous-tree | a tree | el árbol | K | green
+    baretree=leafless-tree | a bare tree | el árbol sin hojas | 3 | brown
     palm=palm-tree | a palm tree | la palmera | K | green`
   ),
   table(
@@ -25,10 +28,11 @@ export const nature = [
     sprout=seedling | a sprout | el brote | K | green small
     fern=potted-plant | a fern | el helecho | K | green
     cactus | a cactus | el cactus | K | green sharp
-    wheat=sheaf-of-rice | grain | el cereal | 3 | yellow
+    wheat=sheaf-of-rice | wheat | el trigo | 3 | yellow food
     leaves=herb | leaves (pl) | las hojas | K | green
     clover=four-leaf-clover | a clover | el trébol | K | green small
-    leaf=maple-leaf | a leaf | la hoja | K | orange small`
+    leaf=maple-leaf | a leaf | la hoja | K | orange small
+    fallenleaves=fallen-leaf | fallen leaves (pl) | las hojas secas | 3 | orange small`
   ),
   table(
     'trace natural',
@@ -50,6 +54,8 @@ export const nature = [
     moon=crescent-moon | the moon | la luna | K | yellow light huge
     fullmoon=full-moon | the full moon | la luna llena | 3 | yellow round light huge
     star | a star | la estrella | K | yellow light huge
+    stars=sparkles | stars (pl) | las estrellas | 3 | yellow light huge
+    comet | a comet | el cometa | 2 | blue light huge
     planet=ringed-planet | a planet | el planeta | 1 | round huge
     earth=globe-showing-americas | the Earth | la Tierra | 1 | blue round huge
     cloud | a cloud | la nube | K | white huge
@@ -66,7 +72,7 @@ export const nature = [
     'land natural',
     `
     mountain | a mountain | la montaña | K | brown huge
-    peak=snow-capped-mountain | a snowy peak | la cima nevada | 1 | white huge frozen
+    peak=snow-capped-mountain | a snowy mountain | la montaña nevada | 1 | white huge frozen
     volcano | a volcano | el volcán | 1 | brown huge hot
     island=desert-island | an island | la isla | 1 | huge water
     wave=water-wave | the sea | el mar | K | blue huge water

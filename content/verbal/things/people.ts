@@ -5,6 +5,7 @@ export const people = [
     'body natural',
     `
     eye | an eye | el ojo | K | brown sense
+    eyes | eyes (pl) | los ojos | 3 | white sense
     ear | an ear | la oreja | K | yellow sense
     nose | a nose | la nariz | K | yellow sense
     mouth | a mouth | la boca | K | pink sense
@@ -13,6 +14,7 @@ export const people = [
     foot | a foot | el pie | K | yellow
     leg | a leg | la pierna | K | yellow
     hand=raised-hand | a hand | la mano | K | yellow sense
+    fist=raised-fist | a fist | el puño | 3 | yellow
     arm=flexed-biceps | an arm | el brazo | K | yellow
     brain | a brain | el cerebro | 2 | pink
     bone | a bone | el hueso | K | white
@@ -36,7 +38,7 @@ export const people = [
     farmer | a farmer | el granjero | K
     cook | a cook | la cocinera | K
     firefighter | a firefighter | el bombero | K
-    officer=police-officer | a police officer | la policía | K
+    officer=police-officer | a police officer | la oficial de policía | K
     doctor=health-worker | a doctor | la doctora | K
     teacher | a teacher | el maestro | 1
     artist | an artist | la artista | 1

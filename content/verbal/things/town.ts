@@ -31,6 +31,7 @@ export const town = [
     canoe | a canoe | la canoa | K | brown boat water wood
     speedboat | a speedboat | la lancha | K | yellow boat water motor huge
     ship | a ship | el barco | K | red boat water motor metal huge
+    ferry | a ferry | el ferri | K | blue boat water motor metal huge
     airplane | an airplane | el avión | K | blue flies wings motor metal huge
     propplane=small-airplane | a small plane | la avioneta | K | blue flies wings motor metal huge
     helicopter | a helicopter | el helicóptero | K | yellow flies motor metal huge
@@ -41,8 +42,10 @@ export const town = [
   table(
     'building huge',
     `
-    hut | a hut | la cabaña | K | brown
+    hut | a hut | la choza | K | brown
     house | a house | la casa | K | white
+    houses | houses (pl) | las casas | 3 | white
+    ruin=derelict-house | a ruined house | la casa en ruinas | 3 | brown
     offices=office-building | an office tower | la torre de oficinas | K | grey boxy
     hospital | a hospital | el hospital | K | grey
     school | a school | la escuela | K | yellow
@@ -76,6 +79,7 @@ export const town = [
     anchor | an anchor | el ancla | 1 | grey metal water
     lifering=ring-buoy | a life ring | el salvavidas | 2 | red round water
     mailbox=closed-mailbox-with-raised-flag | a mailbox | el buzón | K | blue metal hollow
-    cart=shopping-cart | a shopping cart | el carrito | K | grey metal wheels hollow`
+    openmailbox=open-mailbox-with-lowered-flag | an open mailbox | el buzón abierto | 3 | blue metal hollow
+    cart=shopping-cart | a shopping cart | el carrito de compras | K | grey metal wheels hollow`
   ),
 ].flat();

@@ -15,7 +15,7 @@ export const relations = {
   },
   becomes: {
     en: ['go from young to grown', '[grows|grow] into {it}'],
-    es: ['van de un ser joven a uno ya crecido', 'crece[|n] y se vuelve[|n] {bare}'],
+    es: ['van de un ser joven a uno ya crecido', 'crece[|n] y se convierte[|n] en {bare}'],
   },
   madeInto: {
     en: ['go from a material to what is made of it', 'can be made into {it}'],
@@ -31,7 +31,7 @@ export const relations = {
   },
   shields: {
     en: ['go from a thing to what it protects us from', '[protects|protect] us from {it}'],
-    es: ['van de una cosa a aquello de lo que protege', 'nos protege[|n] de {it}'],
+    es: ['van de una cosa a aquello de lo que nos protege', 'nos protege[|n] de {it}'],
   },
   uses: {
     en: ['go from a worker to a tool for the job', '[works|work] with {it}'],
@@ -46,8 +46,8 @@ export const relations = {
     es: ['van de un animal a su hogar', 'vive[|n] en {it}'],
   },
   travels: {
-    en: ['go from a ride to what it travels on', '[travels|travel] over {it}'],
-    es: ['van de un transporte a aquello por donde va', 'va[|n] por {it}'],
+    en: ['go from something we ride to what it travels on', '[travels|travel] over {it}'],
+    es: ['van de un medio de transporte al lugar por donde va', 'va[|n] por {it}'],
   },
   usedOn: {
     en: ['go from a tool to what it is used on', '[is|are] used on {it}'],
@@ -96,12 +96,39 @@ export const relations = {
     es: ['muestran dos cosas con la misma forma', 'tiene[|n] la forma de {it}'],
   },
   viewed: {
-    en: ['go from a thing we look through to what we see', '[helps|help] us see {it}'],
+    en: ['go from a tool to what it helps us see', '[helps|help] us see {it}'],
     es: ['van de un instrumento a lo que nos deja ver', 'nos ayuda[|n] a ver {it}'],
   },
   worksAt: {
     en: ['go from a worker to a workplace', '[works|work] at {it}'],
     es: ['van de una persona a su lugar de trabajo', 'trabaja[|n] en {it}'],
+  },
+  wearsOut: {
+    en: ['go from a thing in good shape to the same thing worn out', 'can end up as {it}'],
+    es: [
+      'van de algo en buen estado a lo mismo en mal estado',
+      'se ve[|n] en mal estado en el segundo dibujo',
+    ],
+  },
+  opensInto: {
+    en: ['go from closed to open', 'open[s|] up in the second picture'],
+    es: ['van de algo cerrado a lo mismo abierto', 'se abre[|n] en el segundo dibujo'],
+  },
+  oneOfMany: {
+    en: ['go from one thing to more of the same', '[is|are] shown once, and then more than once'],
+    es: ['van de una sola cosa a varias iguales', 'aparece[|n] una vez y luego más de una'],
+  },
+  cuts: {
+    en: ['go from a tool to what it cuts', 'cut[s|] {it}'],
+    es: ['van de una herramienta a lo que corta', 'corta[|n] {it}'],
+  },
+  cookedInto: {
+    en: ['go from a raw food to a cooked one made from it', '[is|are] cooked to make {it}'],
+    es: ['van de un alimento crudo a lo que se cocina con él', 'se cocina[|n] para hacer {it}'],
+  },
+  sameJob: {
+    en: ['show two things that do the same job', '[does|do] the same job as {it}'],
+    es: ['muestran dos cosas que sirven para lo mismo', 'sirve[|n] para lo mismo que {it}'],
   },
 } satisfies Record<string, Bilingual<[link: string, fact: string]>>;
 

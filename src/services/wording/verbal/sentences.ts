@@ -98,7 +98,7 @@ export const slips = {
     },
     habit: {
       en: 'Chooses a pair that is linked like the rest. Try saying each pair as a sentence.',
-      es: 'Elige una pareja que se une igual que las demás. Pídele una oración con cada pareja.',
+      es: 'Elige una pareja que se relaciona como las demás. Pídele una oración con cada pareja.',
     },
   },
 } satisfies Record<string, SlipWording>;

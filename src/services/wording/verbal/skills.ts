@@ -222,7 +222,7 @@ export const skills = {
     emblem: 'pair:caterpillar+butterfly',
     hint: {
       en: 'Follow each arrow. Notice which picture comes first.',
-      es: 'Sigue cada flecha. Fíjate qué dibujo va primero.',
+      es: 'Sigue cada flecha. Fíjate en qué dibujo va primero.',
     },
     about: {
       en: 'Noticing that a link runs one way: milk becomes cheese, and not the reverse.',

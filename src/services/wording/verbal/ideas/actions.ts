@@ -15,15 +15,11 @@ export const actions = {
   },
   crawls: {
     en: ['crawl[s|] along the ground', '[does|do] not crawl'],
-    es: ['avanza[|n] a ras del suelo', 'no avanza[|n] a ras del suelo'],
+    es: ['se arrastra[|n] o camina[|n] casi tocando el suelo', 'no se arrastra[|n]'],
   },
   stings: {
     en: ['can sting or bite', 'cannot sting'],
     es: ['puede[|n] picar', 'no pica[|n]'],
-  },
-  slow: {
-    en: ['move[s|] slowly', 'can move very fast'],
-    es: ['se mueve[|n] despacio', 'puede[|n] ir muy rápido'],
   },
   rolls: {
     en: ['can roll', '[does|do] not roll'],
@@ -44,10 +40,6 @@ export const actions = {
   grazes: {
     en: ['eat[s|] plants', 'hunt[s|] other animals'],
     es: ['come[|n] plantas', 'caza[|n] otros animales'],
-  },
-  nocturnal: {
-    en: ['come[s|] out at night', '[is|are] awake by day'],
-    es: ['sale[|n] de noche', 'sale[|n] de día'],
   },
   carriesLoads: {
     en: ['can carry people or loads', '[is|are] too small to carry loads'],

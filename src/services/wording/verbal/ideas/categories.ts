@@ -15,7 +15,7 @@ export const categories = {
   },
   clothes: {
     en: ['[is|are] clothing', '[is|are] not clothing'],
-    es: ['[es una prenda|son prendas] de ropa', 'no [es una prenda|son prendas] de ropa'],
+    es: ['[es|son] ropa', 'no [es|son] ropa'],
   },
   shoe: {
     en: ['[goes|go] on your feet', '[does|do] not go on your feet'],
@@ -85,7 +85,7 @@ export const categories = {
     es: ['se come[|n]', 'no se come[|n]'],
   },
   person: {
-    en: ['[is a person|are people]', '[is an animal|are animals]'],
+    en: ['[is a picture of a person|are people]', '[is an animal|are animals]'],
     es: ['[es una persona|son personas]', '[es un animal|son animales]'],
   },
   bag: {
@@ -93,11 +93,15 @@ export const categories = {
     es: ['sirve[|n] para llevar cosas', 'no sirve[|n] para llevar cosas'],
   },
   weather: {
-    en: ['[is a kind|are kinds] of weather', '[is|are] not weather'],
+    en: ['[is|are] part of the weather', '[is|are] not part of the weather'],
     es: ['[es|son] parte del clima', 'no [es|son] parte del clima'],
   },
   boat: {
     en: ['[is a boat|are boats]', '[goes|go] on land'],
     es: ['va[|n] por el agua', 'va[|n] por tierra'],
+  },
+  device: {
+    en: ['[is an electronic device|are electronic devices]', '[does|do] not use electricity'],
+    es: ['[es un aparato electrónico|son aparatos electrónicos]', 'no usa[|n] electricidad'],
   },
 } satisfies IdeaWords;

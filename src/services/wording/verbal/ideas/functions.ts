@@ -34,16 +34,12 @@ export const functions = {
     es: ['da[|n] una señal o un aviso', 'no da[|n] ningún aviso'],
   },
   sharpens: {
-    en: ['cut[s|] or poke through things', '[does|do] not cut or poke'],
+    en: ['cut[s|] or poke[s|] through things', '[does|do] not cut or poke'],
     es: ['corta[|n] o perfora[|n]', 'no corta[|n] ni perfora[|n]'],
   },
   cleans: {
     en: ['get[s|] things clean', '[does|do] not clean anything'],
     es: ['deja[|n] las cosas limpias', 'no limpia[|n] nada'],
-  },
-  decorates: {
-    en: ['[is a decoration|are decorations]', '[is|are] for doing work'],
-    es: ['sirve[|n] para adornar', 'sirve[|n] para trabajar'],
   },
   movesPeople: {
     en: ['take[s|] people from place to place', 'stay[s|] in one place'],
@@ -57,10 +53,6 @@ export const functions = {
     en: ['[is|are] worth a lot', 'cost[s|] very little'],
     es: ['vale[|n] mucho', 'cuesta[|n] muy poco'],
   },
-  shades: {
-    en: ['keep[s|] the sun off you', '[does|do] not keep the sun off you'],
-    es: ['te protege[|n] del sol', 'no te protege[|n] del sol'],
-  },
   entertains: {
     en: ['[is|are] for having fun', '[is|are] for doing work'],
     es: ['sirve[|n] para divertirse', 'sirve[|n] para trabajar'],
@@ -68,5 +60,9 @@ export const functions = {
   swung: {
     en: ['[is|are] swung to hit something', '[is|are] not for hitting things'],
     es: ['sirve[|n] para golpear algo', 'no sirve[|n] para golpear'],
+  },
+  ties: {
+    en: ['can be tied in a knot', 'cannot be tied in a knot'],
+    es: ['se puede[|n] anudar', 'no se puede[|n] anudar'],
   },
 } satisfies IdeaWords;

@@ -21,10 +21,6 @@ export const habitats = {
     en: ['live[s|] in the jungle', '[does|do] not live in the jungle'],
     es: ['vive[|n] en la selva', 'no vive[|n] en la selva'],
   },
-  pond: {
-    en: ['live[s|] by ponds and rivers', 'live[s|] on dry land'],
-    es: ['vive[|n] en lagos y ríos', 'vive[|n] en tierra seca'],
-  },
   treetops: {
     en: ['spend[s|] time up in trees', 'stay[s|] on the ground'],
     es: ['pasa[|n] mucho tiempo en los árboles', 'se queda[|n] en el suelo'],

@@ -17,17 +17,9 @@ export const origins = {
     en: ['grow[s|] under the ground', 'grow[s|] above the ground'],
     es: ['crece[|n] bajo tierra', 'crece[|n] sobre la tierra'],
   },
-  aboveGround: {
-    en: ['grow[s|] above the ground', 'grow[s|] under the ground'],
-    es: ['crece[|n] sobre la tierra', 'crece[|n] bajo tierra'],
-  },
   natural: {
     en: ['[is|are] found in nature', '[is|are] made by people'],
     es: ['[es|son] parte de la naturaleza', '[es|son] obra de las personas'],
-  },
-  manMade: {
-    en: ['[is|are] made by people', '[is|are] found in nature'],
-    es: ['[es|son] obra de las personas', '[es|son] parte de la naturaleza'],
   },
   fromTrees: {
     en: ['come[s|] from trees', '[does|do] not come from trees'],
@@ -38,8 +30,8 @@ export const origins = {
     es: ['nace[|n] de un huevo', 'no nace[|n] de un huevo'],
   },
   fromSea: {
-    en: ['come[s|] from the sea', 'come[s|] from the land'],
-    es: ['viene[|n] del mar', 'viene[|n] de la tierra'],
+    en: ['come[s|] from the sea', '[is|are] found on land'],
+    es: ['viene[|n] del mar', 'se encuentra[|n] en tierra firme'],
   },
   fromSeed: {
     en: ['grow[s|] from [a seed|seeds]', '[does|do] not grow from a seed'],

@@ -21,10 +21,6 @@ export const parts = {
     en: ['[has|have] fins', '[has|have] no fins'],
     es: ['tiene[|n] aletas', 'no tiene[|n] aletas'],
   },
-  shell: {
-    en: ['[has|have] a hard shell', '[has|have] no shell'],
-    es: ['tiene[|n] caparazón', 'no tiene[|n] caparazón'],
-  },
   fur: {
     en: ['[has|have] fur', '[has|have] no fur'],
     es: ['tiene[|n] pelo', 'no tiene[|n] pelo'],
@@ -35,7 +31,7 @@ export const parts = {
   },
   handle: {
     en: ['[has|have] a handle', '[has|have] no handle'],
-    es: ['tiene[|n] asa', 'no tiene[|n] asa'],
+    es: ['tiene[|n] asa o mango', 'no tiene[|n] asa ni mango'],
   },
   screen: {
     en: ['[has|have] a screen', '[has|have] no screen'],
@@ -45,16 +41,16 @@ export const parts = {
     en: ['[has|have] buttons to press', '[has|have] no buttons'],
     es: ['tiene[|n] botones o teclas', 'no tiene[|n] botones'],
   },
-  windows: {
-    en: ['[has|have] windows', '[has|have] no windows'],
-    es: ['tiene[|n] ventanas', 'no tiene[|n] ventanas'],
-  },
-  noLegs: {
-    en: ['[has|have] no legs', '[has|have] legs'],
-    es: ['no tiene[|n] patas', 'tiene[|n] patas'],
-  },
   tail: {
     en: ['[has|have] a tail', '[has|have] no tail'],
     es: ['tiene[|n] cola', 'no tiene[|n] cola'],
+  },
+  feathers: {
+    en: ['[has|have] feathers', '[has|have] no feathers'],
+    es: ['tiene[|n] plumas', 'no tiene[|n] plumas'],
+  },
+  pages: {
+    en: ['[has|have] pages', '[has|have] no pages'],
+    es: ['tiene[|n] páginas', 'no tiene[|n] páginas'],
   },
 } satisfies IdeaWords;

@@ -56,15 +56,29 @@ export const places = {
     es: ['se usa[|n] en invierno', 'se usa[|n] en verano'],
   },
   fair: {
-    en: ['[is|are] at a fair', '[is|are] not at a fair'],
-    es: ['está[|n] en la feria', 'no está[|n] en la feria'],
+    en: ['[is|are] for fun at a fair or park', '[is|are] not at a fair or park'],
+    es: [
+      '[es|son] para divertirse en la feria o el parque',
+      'no [es|son] de la feria ni del parque',
+    ],
   },
   clinic: {
     en: ['help[s|] when someone is sick or hurt', '[is|are] not for helping sick people'],
-    es: ['ayuda[|n] a las personas enfermas o heridas', 'no [es|son] para cuidar enfermos'],
+    es: [
+      'sirve[|n] para atender a personas enfermas o heridas',
+      'no sirve[|n] para atender a los enfermos',
+    ],
   },
   desk: {
     en: ['belong[s|] on a desk', '[does|do] not belong on a desk'],
     es: ['se usa[|n] en un escritorio', 'no se usa[|n] en un escritorio'],
+  },
+  bakery: {
+    en: ['come[s|] from a bakery', '[does|do] not come from a bakery'],
+    es: ['se compra[|n] en la panadería', 'no se compra[|n] en la panadería'],
+  },
+  workshop: {
+    en: ['belong[s|] in a workshop', '[does|do] not belong in a workshop'],
+    es: ['se usa[|n] en un taller', 'no se usa[|n] en un taller'],
   },
 } satisfies IdeaWords;

@@ -18,12 +18,8 @@ export const properties = {
     es: ['se mueve[|n] con la fuerza del cuerpo', 'tiene[|n] motor'],
   },
   electric: {
-    en: ['need[s|] electricity', 'work[s|] without electricity'],
-    es: ['necesita[|n] electricidad', 'funciona[|n] sin electricidad'],
-  },
-  unplugged: {
-    en: ['work[s|] without electricity', 'need[s|] electricity'],
-    es: ['funciona[|n] sin electricidad', 'necesita[|n] electricidad'],
+    en: ['need[s|] electricity', '[does|do] not use electricity'],
+    es: ['necesita[|n] electricidad', 'no usa[|n] electricidad'],
   },
   seeThrough: {
     en: ['[is|are] see-through', '[is|are] not see-through'],
@@ -35,7 +31,7 @@ export const properties = {
   },
   hot: {
     en: ['give[s|] off heat', '[does|do] not give off heat'],
-    es: ['da[|n] calor', 'no da[|n] calor'],
+    es: ['desprende[|n] calor', 'no desprende[|n] calor'],
   },
   cold: {
     en: ['[is|are] freezing cold', '[is|are] not frozen'],
@@ -45,33 +41,25 @@ export const properties = {
     en: ['[is|are] soft', '[is|are] hard'],
     es: ['[es suave|son suaves]', '[es|son] de un material duro'],
   },
-  hard: {
-    en: ['[is|are] hard', '[is|are] soft'],
-    es: ['[es|son] de un material duro', '[es suave|son suaves]'],
-  },
   alive: {
     en: ['[is a living thing|are living things]', '[is|are] not alive'],
     es: ['[es un ser vivo|son seres vivos]', 'no tiene[|n] vida'],
   },
   opens: {
     en: ['can open and close', '[does|do] not open or close'],
-    es: ['se abre[|n] y se cierra[|n]', 'no se abre[|n] ni se cierra[|n]'],
+    es: ['se puede[|n] abrir y cerrar', 'no se abre[|n] ni se cierra[|n]'],
   },
   twos: {
     en: ['come[s|] in pairs', '[does|do] not come in pairs'],
     es: ['viene[|n] en pares', 'no viene[|n] en pares'],
   },
   bodyTwos: {
-    en: ['come[s|] in twos on your body', '[does|do] not: you have just one'],
-    es: ['viene[|n] en pares en tu cuerpo', 'no tiene[|n] par'],
+    en: ['come[s|] in twos on your body', '[does|do] not come in twos'],
+    es: ['viene[|n] en pares en tu cuerpo', 'no viene[|n] en pares'],
   },
   spins: {
     en: ['work[s|] by turning around', '[does|do] not turn around'],
     es: ['funciona[|n] dando vueltas', 'no da[|n] vueltas'],
-  },
-  floats: {
-    en: ['float[s|] on water', 'sink[s|]'],
-    es: ['flota[|n] en el agua', 'se hunde[|n]'],
   },
   sinks: {
     en: ['sink[s|] in water', 'float[s|]'],
@@ -85,10 +73,6 @@ export const properties = {
     en: ['soak[s|] up water', '[does|do] not soak up water'],
     es: ['absorbe[|n] el agua', 'no absorbe[|n] el agua'],
   },
-  bends: {
-    en: ['bend[s|] easily', '[is|are] stiff'],
-    es: ['se dobla[|n] con facilidad', 'no se dobla[|n]'],
-  },
   fuel: {
     en: ['burn[s|] fuel to move', 'use[s|] no fuel'],
     es: ['usa[|n] combustible', 'no usa[|n] combustible'],
@@ -97,24 +81,20 @@ export const properties = {
     en: ['[is|are] round like a ball', '[is|are] not shaped like a ball'],
     es: ['tiene[|n] forma de esfera', 'no tiene[|n] forma de esfera'],
   },
-  hole: {
-    en: ['[has|have] a hole right through', '[has|have] no hole'],
-    es: ['tiene[|n] un agujero de lado a lado', 'no tiene[|n] agujero'],
+  magnetic: {
+    en: ['stick[s|] to a magnet', '[does|do] not stick to a magnet'],
+    es: ['se pega[|n] a un imán', 'no se pega[|n] a un imán'],
   },
-  folds: {
-    en: ['can be folded up', 'cannot be folded'],
-    es: ['se puede[|n] plegar', 'no se puede[|n] plegar'],
+  shiny: {
+    en: ['[is|are] shiny', '[is|are] not shiny'],
+    es: ['brilla[|n] con la luz', 'no brilla[|n]'],
   },
-  burns: {
-    en: ['can burn', '[does|do] not burn'],
-    es: ['puede[|n] arder', 'no arde[|n]'],
+  rectangle: {
+    en: ['[is|are] shaped like a rectangle', '[is|are] not shaped like a rectangle'],
+    es: ['tiene[|n] forma de rectángulo', 'no tiene[|n] forma de rectángulo'],
   },
-  hollow: {
-    en: ['[is|are] hollow', '[is|are] solid all through'],
-    es: ['tiene[|n] un hueco por dentro', 'no tiene[|n] un hueco por dentro'],
-  },
-  staysPut: {
-    en: ['stay[s|] in one place', 'move[s|] from place to place'],
-    es: ['se queda[|n] siempre en su lugar', 'va[|n] de un lugar a otro'],
+  cylinder: {
+    en: ['[is|are] shaped like a cylinder', '[is|are] not shaped like a cylinder'],
+    es: ['tiene[|n] forma de cilindro', 'no tiene[|n] forma de cilindro'],
   },
 } satisfies IdeaWords;

@@ -21,17 +21,13 @@ export const subcategories = {
     en: ['[has|have] four wheels', '[has|have] two wheels'],
     es: ['tiene[|n] cuatro ruedas', 'tiene[|n] dos ruedas'],
   },
-  aircraft: {
-    en: ['travel[s|] through the air', 'cannot fly'],
-    es: ['viaja[|n] por el aire', 'no puede[|n] volar'],
-  },
   bread: {
     en: ['[is a kind|are kinds] of bread', '[is|are] not bread'],
     es: ['[es un tipo|son tipos] de pan', 'no [es|son] pan'],
   },
   meat: {
-    en: ['[has|have] meat in [it|them]', '[has|have] no meat'],
-    es: ['tiene[|n] carne', 'no tiene[|n] carne'],
+    en: ['[is a meat dish|are meat dishes]', '[has|have] no meat'],
+    es: ['[es un plato|son platos] de carne', 'no tiene[|n] carne'],
   },
   face: {
     en: ['[is|are] part of the head', '[is|are] not part of the head'],
@@ -45,10 +41,6 @@ export const subcategories = {
     en: ['[is|are] on the outside of the body', '[is|are] hidden inside'],
     es: ['se ve[|n] por fuera del cuerpo', 'está[|n] dentro del cuerpo'],
   },
-  waterBird: {
-    en: ['[is a water bird|are water birds]', '[is a land bird|are land birds]'],
-    es: ['[es un ave acuática|son aves acuáticas]', '[es un ave|son aves] de tierra'],
-  },
   hoofs: {
     en: ['[has|have] hooves', '[has|have] no hooves'],
     es: ['tiene[|n] pezuñas o cascos', 'no tiene[|n] pezuñas'],
@@ -61,17 +53,9 @@ export const subcategories = {
     en: ['[is|are] worn on the head or face', '[is|are] worn lower down'],
     es: ['se usa[|n] en la cabeza o la cara', 'se usa[|n] en otra parte del cuerpo'],
   },
-  savory: {
-    en: ['[is a salty food|are salty foods]', '[is|are] sweet'],
-    es: ['[es una comida salada|son comidas saladas]', '[es dulce|son dulces]'],
-  },
   fish: {
     en: ['[is a fish|are fish]', '[is not a fish|are not fish]'],
     es: ['[es un pez|son peces]', 'no [es un pez|son peces]'],
-  },
-  adult: {
-    en: ['[is a grown-up|are grown-ups]', '[is a child|are children]'],
-    es: ['[es una persona adulta|son personas adultas]', 'todavía está[|n] creciendo'],
   },
   baked: {
     en: ['[is|are] baked in an oven', '[is|are] not baked'],
@@ -84,7 +68,7 @@ export const subcategories = {
   labTool: {
     en: ['[is a science tool|are science tools]', '[is not a science tool|are not science tools]'],
     es: [
-      'se usa[|n] en la ciencia',
+      '[es un instrumento científico|son instrumentos científicos]',
       'no [es un instrumento científico|son instrumentos científicos]',
     ],
   },

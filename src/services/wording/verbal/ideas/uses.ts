@@ -15,7 +15,7 @@ export const uses = {
   },
   forRiding: {
     en: ['[is|are] for riding', '[is|are] not for riding'],
-    es: ['sirve[|n] para pasear', 'no sirve[|n] para pasear'],
+    es: ['sirve[|n] para ir de un lugar a otro', 'no sirve[|n] para ir a ningún lugar'],
   },
   forWarmth: {
     en: ['keep[s|] you warm', '[does|do] not keep you warm'],
@@ -31,23 +31,19 @@ export const uses = {
   },
   forReading: {
     en: ['[is|are] for reading', '[is|are] not for reading'],
-    es: ['sirve[|n] para leer', 'no sirve[|n] para leer'],
+    es: ['[es|son] para leer', 'no [es|son] para leer'],
   },
   forCarrying: {
     en: ['[is|are] for carrying things', '[is|are] not for carrying things'],
     es: ['sirve[|n] para cargar cosas', 'no sirve[|n] para cargar cosas'],
-  },
-  forSitting: {
-    en: ['[is a place|are places] to sit or rest', '[is|are] not for sitting'],
-    es: ['sirve[|n] para sentarse o descansar', 'no sirve[|n] para sentarse'],
   },
   forCutting: {
     en: ['[is|are] for cutting', '[is|are] not for cutting'],
     es: ['sirve[|n] para cortar', 'no sirve[|n] para cortar'],
   },
   forSound: {
-    en: ['make[s|] sound', '[does|do] not make sound'],
-    es: ['sirve[|n] para hacer sonidos', 'no sirve[|n] para hacer sonidos'],
+    en: ['make[s|] sound', '[is|are] not for making sound'],
+    es: ['produce[|n] sonido', 'no sirve[|n] para producir sonido'],
   },
   forWearing: {
     en: ['[is|are] for wearing', '[is|are] not for wearing'],
@@ -66,8 +62,8 @@ export const uses = {
     es: ['puede[|n] contener una bebida', 'no puede[|n] contener una bebida'],
   },
   forSeeing: {
-    en: ['help[s|] you see', '[does|do] not help you see'],
-    es: ['sirve[|n] para ver mejor', 'no sirve[|n] para ver mejor'],
+    en: ['[is|are] for looking through', '[is|are] not for looking through'],
+    es: ['tiene[|n] lentes para mirar', 'no tiene[|n] lentes'],
   },
   forSewing: {
     en: ['[is|are] for sewing or knitting', '[is|are] not for sewing'],
@@ -80,5 +76,9 @@ export const uses = {
   forTalking: {
     en: ['[carries|carry] your voice to other people', '[does|do] not carry your voice'],
     es: ['lleva[|n] tu voz a otras personas', 'no lleva[|n] tu voz a nadie'],
+  },
+  forPlaying: {
+    en: ['[is|are] for playing', '[is|are] not for playing'],
+    es: ['sirve[|n] para jugar', 'no sirve[|n] para jugar'],
   },
 } satisfies IdeaWords;
