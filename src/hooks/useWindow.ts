@@ -5,9 +5,10 @@ import { MAX_FONT_SCALE } from '@/theme';
 const TABLET_SIDE = 600;
 const SHORT_HEIGHT = 480;
 
-// These two breakpoints are in dp at a font scale of 1, and grow with the text.
+// These breakpoints are in dp at a font scale of 1, and grow with the text.
 const NARROW_WIDTH = 270;
 const TWO_COLUMN_WIDTH = 560;
+const WIDE_TABLET_WIDTH = 700;
 
 /** The window, less the system's bars and cut-outs. */
 export function useWindow() {
@@ -25,5 +26,6 @@ export function useWindow() {
     /** A phone with large text. */
     isNarrow: width < NARROW_WIDTH * fontScale,
     fitsTwoColumns: tablet && width >= TWO_COLUMN_WIDTH * fontScale,
+    isWideTablet: tablet && width >= WIDE_TABLET_WIDTH * fontScale,
   };
 }

@@ -19,8 +19,8 @@ interface LessonPanelProps {
 
 export function LessonPanel({ lesson, wide, onNext }: LessonPanelProps) {
   const { next } = useStrings(playerStrings);
-  const { height, tablet, fitsTwoColumns } = useWindow();
-  const isRow = wide && fitsTwoColumns;
+  const { height, tablet, isWideTablet } = useWindow();
+  const isRow = wide && isWideTablet;
   return (
     <View testID="lesson" style={[styles.panel, isRow && styles.wide]}>
       <View role="alert" style={[grow, styles.words]}>

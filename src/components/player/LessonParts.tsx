@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
+import { useCompactRows } from '@/hooks/useCompactRows';
 import type { Lesson } from '@/hooks/useLesson';
 import { useStrings } from '@/hooks/useStrings';
 import { playerStrings } from '@/i18n/player';
@@ -21,11 +22,19 @@ export function StepDots({ lesson: { area, steps, step } }: { lesson: Lesson }) 
 
 export function LessonHeading({ lesson, children }: { lesson: Lesson; children: ReactNode }) {
   const { howItWorks } = useStrings(playerStrings);
+  const isCompact = useCompactRows();
   const { strong } = tones[lesson.area];
   return (
     <Row>
       <Lightbulb color={strong} size={18} />
-      <Copy variant="strong" color={strong} role="heading" aria-level={2} style={grow}>
+      <Copy
+        variant={isCompact ? 'label' : 'strong'}
+        maxFontSizeMultiplier={1.5}
+        color={strong}
+        role="heading"
+        aria-level={2}
+        style={grow}
+      >
         {howItWorks}
       </Copy>
       {children}

@@ -20,14 +20,11 @@ import { Copy, grow, PillButton, Row } from '../primitives';
 import { BAR } from './metrics';
 import { QuestionChip } from './QuestionChip';
 
-const MIN_PILL_BAR_WIDTH = 700;
-
 export function RehearsalBar() {
   const strings = useStrings(playerStrings);
   const { back } = useStrings(commonStrings);
   const language = useLanguage();
-  const { tablet, width, fontScale } = useWindow();
-  const usesPills = tablet && width >= MIN_PILL_BAR_WIDTH * fontScale;
+  const { tablet, isWideTablet } = useWindow();
   const dialog = useDialog();
   const turnTo = usePageTurn();
   const send = usePonderoo((state) => state.send);
@@ -86,7 +83,7 @@ export function RehearsalBar() {
       ],
     });
 
-  const shape = usesPills
+  const shape = isWideTablet
     ? { style: styles.pill }
     : { size: 'stacked' as const, style: styles.stacked };
   return (
@@ -107,7 +104,7 @@ export function RehearsalBar() {
         checked={marked}
         onPress={() => void send({ type: 'mark', order, marked: !marked })}
       />
-      {usesPills && <View style={grow} />}
+      {isWideTablet && <View style={grow} />}
       <PillButton
         {...shape}
         label={strings.finish}

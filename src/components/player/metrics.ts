@@ -26,7 +26,7 @@ export function usePageMetrics({ stemImage }: Question, barsHeight: number, hasP
       width,
       wordsBeside: true,
       room,
-      panelHeight: PANEL_HEIGHT.most * 1.25 * window.fontScale,
+      panelHeight: Math.max(PANEL_HEIGHT.most * 1.25 * window.fontScale, height * 0.42),
     };
   }
 
@@ -35,8 +35,11 @@ export function usePageMetrics({ stemImage }: Question, barsHeight: number, hasP
     Math.max(height * 0.29, PANEL_HEIGHT.least),
     PANEL_HEIGHT.most
   );
+  // With large text, Next wraps below the lesson's other controls.
+  const wrappedRowHeight = window.isNarrow ? TARGET + space.sm : 0;
   const panelHeight =
-    (isLandscapeTablet ? PANEL_HEIGHT.tabletLandscape : proportionalHeight) * window.fontScale;
+    (isLandscapeTablet ? PANEL_HEIGHT.tabletLandscape : proportionalHeight) * window.fontScale +
+    wrappedRowHeight;
   const left = height - PROMPT_HEIGHT - space.sm - (hasPanel ? panelHeight + space.sm : 0);
   // The minimum grows with the text, so that a taller panel scrolls instead of shrinking the figures.
   const minBoardHeight =
