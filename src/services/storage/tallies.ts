@@ -1,10 +1,10 @@
 import type { Sql } from '@/device/database';
 import { optionOf } from '../bank/question';
-import type { Grade } from '../bank/vocabulary';
+import type { Area, Grade } from '../bank/vocabulary';
 import { getWeekStart } from '../reports/progress';
 import type { SkillTally } from '../reports/tally';
 import type { Session } from '../session/types';
-import { readPhrase } from '../wording/phrase';
+import { readPhrase, writePhrase } from '../wording/phrase';
 
 const addSkillTallies = (sql: Sql, { id, profileId, grade }: Session) =>
   sql.run(
@@ -31,10 +31,17 @@ function addWeekTallies(sql: Sql, { id, profileId, grade, items }: Session) {
   );
 }
 
+/** Drops the values of `slip`. Verbal has only two slip keys, so it keeps the concept's values. */
+function getSlipCategory(area: Area, slip: string): string {
+  const { key, values } = readPhrase(slip);
+  return area === 'verbal' ? writePhrase(key, '', ...values.slice(1)) : key;
+}
+
 function addSlipTallies(sql: Sql, { profileId, grade, items }: Session) {
   const slips = items.flatMap(({ question, selectedOptionId }) => {
     const slip = optionOf(question, selectedOptionId)?.slip;
-    return slip ? { area: question.area, skill: question.skill, slip: readPhrase(slip).key } : [];
+    const { area, skill } = question;
+    return slip ? { area, skill, slip: getSlipCategory(area, slip) } : [];
   });
   // SQLite's parser needs a WHERE clause between a SELECT and its ON CONFLICT.
   return sql.run(

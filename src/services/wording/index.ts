@@ -31,5 +31,8 @@ export function wordSlip(area: Area, slip: string, language: Language): string {
   return lookUp(wordings[area].slips, key).say[language](...values);
 }
 
-export const wordHabit = (area: Area, slip: string, language: Language) =>
-  lookUp(wordings[area].slips, readPhrase(slip).key).habit[language];
+export function wordHabit(area: Area, slip: string, language: Language): string {
+  const { key, values } = readPhrase(slip);
+  const { habit, habitDetail } = lookUp(wordings[area].slips, key);
+  return habitDetail ? `${habit[language]} ${habitDetail[language](...values)}` : habit[language];
+}

@@ -8,6 +8,8 @@ export interface SlipWording {
   say: Template;
   /** What a parent is told when this slip recurs, such as "Turns the shape the wrong way." */
   habit: Bilingual;
+  /** Appended to `habit`. Only Verbal has one, to name the concept that the child misses. */
+  habitDetail?: Template;
 }
 
 export interface SkillWording {

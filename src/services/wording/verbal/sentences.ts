@@ -90,6 +90,10 @@ export const slips = {
       en: 'Chooses a picture that shares the idea. Ask what four of them have in common first.',
       es: 'Elige un dibujo que sí comparte la idea. Pregúntale primero qué tienen en común cuatro.',
     },
+    habitDetail: {
+      en: (_member, ...ideas) => `The idea missed most often: “${sentences.these.en(...ideas)}”`,
+      es: (_member, ...ideas) => `La idea que más se le escapa: “${sentences.these.es(...ideas)}”`,
+    },
   },
   pairFits: {
     say: {
@@ -99,6 +103,10 @@ export const slips = {
     habit: {
       en: 'Chooses a pair that is linked like the rest. Try saying each pair as a sentence.',
       es: 'Elige una pareja que se relaciona como las demás. Pídele una oración con cada pareja.',
+    },
+    habitDetail: {
+      en: (_pair, relation) => `The link missed most often: “${sentences.link.en(relation)}”`,
+      es: (_pair, relation) => `La relación que más se le escapa: “${sentences.link.es(relation)}”`,
     },
   },
 } satisfies Record<string, SlipWording>;
