@@ -32,7 +32,7 @@ export function FormRow({ areas, chosen, isTaken, onChoose }: FormRowProps) {
   const { strong, tint } = tones[only ?? 'accent'];
   return (
     <Row wrap style={[styles.row, { backgroundColor: tint }]}>
-      <View style={[styles.area, { minWidth: 108 * Math.max(fontScale, emblemScale) }]}>
+      <View style={[styles.area, { flexBasis: 108 * Math.max(fontScale, emblemScale) }]}>
         <View style={styles.emblems}>
           {areas.map((area) => (
             <AreaEmblem key={area} area={area} size={(only ? 40 : 28) * emblemScale} />

@@ -21,7 +21,8 @@ export interface Drawing {
 
 export const inPlace = (shapes: Shape[]): Layer => ({ x: 0, y: 0, scale: 1, shapes });
 
-export const cornerOf = (cell: Cell) => (cell.framed ? Math.min(cell.width, TILE) * 0.14 : 3);
+export const cornerOf = (cell: Cell) =>
+  cell.framed ? Math.min(cell.width, TILE) * 0.14 : (cell.cornerRadius ?? 3);
 
 export const tileDrawing = (image: string): Drawing => ({
   width: TILE,

@@ -81,9 +81,6 @@ function arrow(
   ];
 }
 
-const getOutlinePath = (cell: Cell) =>
-  cell.circular ? circlePath(centreOf(cell), cell.width / 2) : boxPath(cell, cornerOf(cell));
-
 /** One step's highlights as a still: tints to go under the stem, and signs to go over it. */
 export function signsFor(cells: Cell[], marks: Highlight[], tone: ToneName) {
   const { strong, tint } = tones[tone];
@@ -92,7 +89,7 @@ export function signsFor(cells: Cell[], marks: Highlight[], tone: ToneName) {
   const lit = distinct(marks.flatMap(cellsOf))
     .map((index) => cells[index]!)
     .filter(({ image }) => !(showsAnswer && image === GAP))
-    .map(getOutlinePath)
+    .map((cell) => boxPath(cell, cornerOf(cell)))
     .join('');
   const signs = marks.flatMap((mark) => {
     if ('from' in mark) return arrow(mark, cells, tones.accent.strong);

@@ -37,8 +37,8 @@ export interface Cell extends Box {
   /** A tile (scaled to the cell's width), `GAP`, or null for a plain region such as a pan. */
   image: string | null;
   framed: boolean;
-  /** The cell is drawn as a circle, so its highlight is a circle too. */
-  circular?: boolean;
+  /** The corner radius of the decor around an unframed cell, which its highlight follows. */
+  cornerRadius?: number;
 }
 
 export interface StemLayout {

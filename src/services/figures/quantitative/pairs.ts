@@ -14,7 +14,7 @@ import {
   squareCell,
   stroked,
   WASH,
-  withCircularCells,
+  withCornerRadius,
 } from './pen';
 
 const TALLEST = 330;
@@ -97,5 +97,8 @@ export const pairStems: Record<string, StemKind> = {
       palette.sunny
     ),
   ]),
-  drops: withCircularCells(sideBySide(false, (cells) => [holders(cells, discIn)])),
+  drops: withCornerRadius(
+    0.5,
+    sideBySide(false, (cells) => [holders(cells, discIn)])
+  ),
 };

@@ -59,12 +59,13 @@ export const squareCell = (
 export const holders = (cells: Cell[], outline: (cell: Cell) => string) =>
   stroked(cells.filter(({ image }) => image !== GAP).map(outline), 3, palette.outline);
 
-/** Wraps a stem kind whose cells, except the framed gap, are drawn as circles. */
-export const withCircularCells = (kind: StemKind): StemKind => ({
+/** Sets each cell's corner radius to `widthRatio` of its width. A ratio of 0.5 is a circle. */
+export const withCornerRadius = (widthRatio: number, kind: StemKind): StemKind => ({
   ...kind,
   layout(parts) {
     const layout = kind.layout(parts);
-    return { ...layout, cells: layout.cells.map((cell) => ({ ...cell, circular: !cell.framed })) };
+    const cells = layout.cells.map((cell) => ({ ...cell, cornerRadius: cell.width * widthRatio }));
+    return { ...layout, cells };
   },
 });
 

@@ -15,7 +15,7 @@ import {
   solid,
   squareCell,
   stroked,
-  withCircularCells,
+  withCornerRadius,
 } from './pen';
 
 const WIDEST = 640;
@@ -159,10 +159,10 @@ const numberLine = rowStem(
 export const rowStems: Record<string, StemKind> = {
   boxes: rowStem({}, ({ cells }) => [panels(cells, 8)]),
   train,
-  stones,
+  stones: withCornerRadius(0.36, stones),
   flags,
   houses,
-  balloons: withCircularCells(balloons),
-  caterpillar: withCircularCells(caterpillar),
+  balloons: withCornerRadius(0.5, balloons),
+  caterpillar: withCornerRadius(0.5, caterpillar),
   line: numberLine,
 };

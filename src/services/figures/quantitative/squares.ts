@@ -13,7 +13,7 @@ import {
   solid,
   squareCell,
   stroked,
-  withCircularCells,
+  withCornerRadius,
 } from './pen';
 
 /** A place in a pyramid whose number is not shown. */
@@ -70,7 +70,8 @@ export const squareStems: Record<string, StemKind> = {
       solid([peak(197, 39, 394, 39)]),
     ]);
   }),
-  net: withCircularCells(
+  net: withCornerRadius(
+    0.5,
     squareStem((images) => {
       const cells = nineCells(images, 0, 0, 92, 134, 118);
       const threads = cells.flatMap((cell, at) => [
@@ -127,7 +128,8 @@ export const pyramidStems: Record<string, StemKind> = {
       solid([slab(0, 316, 450, 12, 3)]),
     ]);
   }),
-  bubbles: withCircularCells(
+  bubbles: withCornerRadius(
+    0.5,
     pyramidStem((images) => {
       const cells = pyramidCells(images, 140, 114);
       const tiers = tiersOf(cells);
