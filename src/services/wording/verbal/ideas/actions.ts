@@ -33,10 +33,6 @@ export const actions = {
     en: ['grow[s|]', '[does|do] not grow'],
     es: ['crece[|n]', 'no crece[|n]'],
   },
-  hunts: {
-    en: ['hunt[s|] other animals', 'eat[s|] plants'],
-    es: ['caza[|n] otros animales', 'come[|n] plantas'],
-  },
   grazes: {
     en: ['eat[s|] plants', 'hunt[s|] other animals'],
     es: ['come[|n] plantas', 'caza[|n] otros animales'],

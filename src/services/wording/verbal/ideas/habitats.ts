@@ -25,10 +25,6 @@ export const habitats = {
     en: ['spend[s|] time up in trees', 'stay[s|] on the ground'],
     es: ['pasa[|n] mucho tiempo en los árboles', 'se queda[|n] en el suelo'],
   },
-  pet: {
-    en: ['can be [a pet|pets]', '[is a wild animal|are wild animals]'],
-    es: ['puede[|n] ser [una mascota|mascotas]', '[es un animal salvaje|son animales salvajes]'],
-  },
   wild: {
     en: ['[is a wild animal|are wild animals]', '[is|are] raised by people'],
     es: [

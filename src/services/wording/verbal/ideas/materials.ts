@@ -25,10 +25,6 @@ export const materials = {
     en: ['[is|are] made from dough or batter', '[is|are] not made from dough'],
     es: ['se hace[|n] con masa', 'no se hace[|n] con masa'],
   },
-  milk: {
-    en: ['[is|are] made from milk', '[is|are] not made from milk'],
-    es: ['se hace[|n] con leche', 'no se hace[|n] con leche'],
-  },
   water: {
     en: ['[is|are] water, either liquid or frozen', '[is|are] not a form of water'],
     es: ['[es|son] agua líquida o congelada', 'no [es|son] una forma del agua'],
