@@ -6,12 +6,15 @@ export interface PastAnswer {
   correct: boolean;
 }
 
-export const ANSWERS_FOR_LEVEL = 30;
+export const ANSWERS_FOR_LEVEL = 60;
 const FEWEST_ANSWERS = 5;
 
 /** Practice feels right when about this share of answers is correct. */
 const COMFORTABLE_ACCURACY = 0.7;
 const LEVELS_PER_ACCURACY = 5;
+
+/** Added to the real answers, so that one lucky session does not raise the level. */
+const ACCURACY_PRIOR = { correctCount: 6, answerCount: 10 };
 
 /** The largest change, in levels, that adapting makes to a session's mean difficulty. */
 const MAX_OFFSET = 0.6;
@@ -28,7 +31,9 @@ const meanDifficulty = (items: { difficulty: number }[]) =>
 /** The difficulty that would suit a child, or null while too little is known. */
 export function levelFrom(answers: PastAnswer[]): number | null {
   if (answers.length < FEWEST_ANSWERS) return null;
-  const accuracy = answers.filter(({ correct }) => correct).length / answers.length;
+  const correctCount = answers.filter(({ correct }) => correct).length;
+  const accuracy =
+    (correctCount + ACCURACY_PRIOR.correctCount) / (answers.length + ACCURACY_PRIOR.answerCount);
   return meanDifficulty(answers) + (accuracy - COMFORTABLE_ACCURACY) * LEVELS_PER_ACCURACY;
 }
 
