@@ -91,7 +91,8 @@ const partners = (count: number, looks: Looks): Rule => ({
   invent(dice) {
     const upper = differentNumbers(dice, count, 1, dice.pick([6, 10]));
     // A rotation aligns all columns or none. One aligned column would suggest matching by column.
-    const offset = dice.between(0, count - 1);
+    // Two crossed columns would put one amount both above and beside the gap, so two stay aligned.
+    const offset = count > 2 ? dice.between(0, count - 1) : 0;
     const lower = [...upper.slice(offset), ...upper.slice(0, offset)];
     const [numbers, gap] = [[...upper, ...lower], dice.between(count, 2 * count - 1)];
     return {

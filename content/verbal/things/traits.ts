@@ -38,6 +38,7 @@ const SHARED_TRAITS = {
     palm sprout fern leaves clover`,
   edible: `
     ice cone snowcone sundae chocolate lollipop cake cupcake cookie pie baguette bagel salt peas`,
+  peeled: 'banana orange onion potato egg corn coconut peanut carrot kiwi',
   dough: `
     bread croissant baguette pretzel bagel pancakes waffle doughnut cookie cake slice cupcake pie
     burger pizza hotdog sandwich taco burrito spaghetti`,
