@@ -6,6 +6,8 @@ export interface PagerProps {
   onSwipe: (index: number) => void;
   /** One entry for each page that can be reached. Far pages are null. */
   pages: ReactNode[];
+  /** Includes the pages that are not reachable yet. Constant while the pager is mounted. */
+  totalPageCount: number;
 }
 
 export type Pager = ComponentType<PagerProps>;

@@ -11,6 +11,7 @@ export function QuestionPages({ rehearsal }: { rehearsal: boolean }) {
   const first = usePonderoo(({ session }) => batteryOf(session!)[0]!.order);
   const index = usePonderoo(({ session }) => session!.position) - first;
   const count = usePonderoo(({ session }) => reachableItems(session!).length);
+  const totalPageCount = usePonderoo(({ session }) => batteryOf(session!).length);
   const QuestionPage = rehearsal ? RehearsalPage : PracticePage;
 
   // The neighbours are drawn for swiping, but only after the page in view has been.
@@ -20,6 +21,7 @@ export function QuestionPages({ rehearsal }: { rehearsal: boolean }) {
 
   return createElement(use(PagerContext)!, {
     index,
+    totalPageCount,
     onSwipe: (at) => turnTo(first + at),
     pages: Array.from(
       { length: count },

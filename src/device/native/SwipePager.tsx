@@ -5,38 +5,43 @@ import PagerView from 'react-native-pager-view';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { PagerProps } from '../pager';
 
-function Pages({ index, onSwipe, pages }: PagerProps) {
+function Pages({ index, onSwipe, pages, totalPageCount }: PagerProps) {
   const pager = useRef<PagerView>(null);
-  const dragged = useRef(false);
-  const [firstPage] = useState(index);
-  // Once the pager takes a drag, the press that began on an option under the finger is cancelled.
-  const [drag] = useState(() => Gesture.Native());
-  const still = useReducedMotion();
+  const [initialIndex] = useState(index);
+  const [nativeIndex, setNativeIndex] = useState(index);
+  const [isDragging, setIsDragging] = useState(false);
+  const [nativeGesture] = useState(() => Gesture.Native());
+  const reducedMotion = useReducedMotion();
 
+  // Follows a new `index`, and returns to `index` after a rejected swipe.
   useEffect(() => {
-    if (still) pager.current?.setPageWithoutAnimation(index);
+    if (nativeIndex === index || isDragging) return;
+    if (reducedMotion) pager.current?.setPageWithoutAnimation(index);
     else pager.current?.setPage(index);
-  }, [index, still]);
+  }, [index, nativeIndex, isDragging, reducedMotion]);
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={nativeGesture}>
       <PagerView
         ref={pager}
         testID="pager"
         style={styles.fill}
-        initialPage={firstPage}
-        onPageScrollStateChanged={({ nativeEvent }) => {
-          if (nativeEvent.pageScrollState === 'dragging') dragged.current = true;
-        }}
-        onPageSelected={({ nativeEvent }) => {
-          // The pager also reports the moves that the app asked for, sometimes late.
-          if (dragged.current) onSwipe(nativeEvent.position);
-          dragged.current = false;
+        initialPage={initialIndex}
+        onPageScrollStateChanged={({ nativeEvent }) =>
+          setIsDragging(nativeEvent.pageScrollState === 'dragging')
+        }
+        onPageSelected={({ nativeEvent: { position } }) => {
+          // `setPage` also emits this event, and a screen reader's scroll emits it without a drag.
+          const isUserInitiated = nativeIndex === index && position !== index;
+          if (isUserInitiated && position < pages.length) onSwipe(position);
+          setNativeIndex(position);
         }}
       >
-        {pages.map((page, at) => (
-          <View key={at} collapsable={false} style={styles.page}>
-            {page}
+        {/* The child count is constant. On iOS, changing it can stop scroll events or crash the app:
+            https://github.com/callstack/react-native-pager-view/pull/1147 */}
+        {Array.from({ length: totalPageCount }, (_, pageIndex) => (
+          <View key={pageIndex} collapsable={false} style={styles.page}>
+            {pages[pageIndex]}
           </View>
         ))}
       </PagerView>
