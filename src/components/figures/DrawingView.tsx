@@ -17,7 +17,9 @@ export const DrawingView = memo(function DrawingView({
   scale,
   bleed = 0,
 }: DrawingViewProps) {
-  const [width, height] = [drawing.width + 2 * bleed, drawing.height + 2 * bleed];
+  // On iOS and Android, `Svg` truncates its size to integers, which would change the scale.
+  const width = Math.ceil((drawing.width + 2 * bleed) * scale);
+  const height = Math.ceil((drawing.height + 2 * bleed) * scale);
   const paths = drawing.layers.flatMap((layer, layerAt) =>
     layer.shapes.flatMap((shape, at) =>
       'd' in shape ? (
@@ -39,9 +41,9 @@ export const DrawingView = memo(function DrawingView({
   return (
     <View style={[styles.over, { left: -bleed * scale, top: -bleed * scale }]}>
       <Svg
-        width={width * scale}
-        height={height * scale}
-        viewBox={`${-bleed} ${-bleed} ${width} ${height}`}
+        width={width}
+        height={height}
+        viewBox={`${-bleed} ${-bleed} ${width / scale} ${height / scale}`}
         strokeLinecap="round"
         strokeLinejoin="round"
       >
