@@ -60,6 +60,7 @@ describe('local runs', () => {
     ['consecutive steps in a series', 'houses|5|6|8|?|20', 12, 11],
     ['equal steps in a grid column', 'net|7|4|29|6|6|37|?|8|33', 4, 5],
     ['equal steps in a grid row', 'net|3|4|12|7|9|63|2|5|?', 10, 8],
+    ['equal steps on a shelf', 'shelves|2|4|1|1|2|?', 4, 3],
   ])('rejects a wrong option that completes %s', (_, stem, key, wrongOption) => {
     expect(faultsOf(stem, key, wrongOption)).toEqual([
       expect.stringContaining(`n:${wrongOption} completes the local run`),
@@ -68,6 +69,10 @@ describe('local runs', () => {
 
   test('accepts a wrong option that repeats a single step of a series', () => {
     expect(faultsOf('boxes|3|6|12|24|?', 48, 36)).toEqual([]);
+  });
+
+  test('accepts a wrong option that forms a single step on a shelf of two', () => {
+    expect(faultsOf('shelves|1|4|1|?', 4, 2)).toEqual([]);
   });
 
   test('rejects a product grid whose key completes a coincidental run', () => {

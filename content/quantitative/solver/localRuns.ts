@@ -8,6 +8,9 @@ const GRID_SIZE = 3;
 /** Any two visible terms extend to a run of three, so a run in a series needs three visible terms. */
 const SERIES_RUN_LENGTH = 4;
 
+/** Any two amounts have a constant difference, so a run on a shelf needs at least three. */
+const MIN_SHELF_RUN_LENGTH = 3;
+
 /** Every slice of `SERIES_RUN_LENGTH` adjacent terms that contains `gapIndex`. */
 export const getGapWindows = <Term>(terms: Term[], gapIndex: number): Term[][] =>
   upTo(SERIES_RUN_LENGTH)
@@ -21,6 +24,12 @@ const getGapLines = (numbers: number[], gapIndex: number): number[][] => [
   everyNth(numbers, GRID_SIZE, gapIndex % GRID_SIZE),
 ];
 
+/** The shelf, upper or lower, that contains `gapIndex`. */
+function getGapShelf(numbers: number[], gapIndex: number): number[] {
+  const shelfLength = numbers.length / 2;
+  return inChunks(numbers, shelfLength)[Math.floor(gapIndex / shelfLength)]!;
+}
+
 const hasConstantChange = (run: number[]) => sameChange(neighbours(run));
 
 const getDifferences = (run: number[]) => neighbours(run).map(([from, to]) => to - from);
@@ -32,16 +41,25 @@ function hasConsecutiveSteps(run: number[]): boolean {
 }
 
 /**
- * Returns a run that `option` completes through the gap of a series or a grid, regardless of the
- * rest of `stem`. A run has a constant difference or ratio or, in a series, consecutive steps.
+ * Returns a run that `option` completes through the gap of a series, a grid or a shelf, regardless
+ * of the rest of `stem`. A run has a constant difference or ratio or, in a series, consecutive steps.
  */
 export function findLocalRun(stem: string, option: string): number[] | undefined {
   const sight = sightOf(stem);
-  if (sight.arrangement !== 'row' && sight.arrangement !== 'grid') return undefined;
   const gapIndex = sight.text.split('|').indexOf(GAP);
   const numbers = filledWith(sight, amountIn(option)).split('|').map(Number);
-  if (sight.arrangement === 'grid') return getGapLines(numbers, gapIndex).find(hasConstantChange);
-  return getGapWindows(numbers, gapIndex).find(
-    (run) => hasConstantChange(run) || hasConsecutiveSteps(run)
-  );
+  switch (sight.arrangement) {
+    case 'row':
+      return getGapWindows(numbers, gapIndex).find(
+        (run) => hasConstantChange(run) || hasConsecutiveSteps(run)
+      );
+    case 'grid':
+      return getGapLines(numbers, gapIndex).find(hasConstantChange);
+    case 'shelves': {
+      const shelf = getGapShelf(numbers, gapIndex);
+      return shelf.length >= MIN_SHELF_RUN_LENGTH && hasConstantChange(shelf) ? shelf : undefined;
+    }
+    default:
+      return undefined;
+  }
 }

@@ -62,6 +62,14 @@ describe('the trait gate', () => {
     );
   });
 
+  it.each([
+    ['soccer', 'straightHandled', 'racket paddle soccer hockey', 'magnifier'],
+    ['snowflake', 'conical', 'snowflake cone snowcone peak', 'volcano'],
+    ['ladder', 'usedAtDesk', 'pencil newspaper chair ladder', 'magnifier'],
+  ])('rejects %s as the only option without the trait %s', (member, trait, members, odd) => {
+    expect(faults(members, odd)).toContain(`rival: only ${member} lacks "${trait}"`);
+  });
+
   it('rejects a member that alone has a distinctive trait', () => {
     expect(faults('flamingo duck penguin goose', 'peacock')).toContain(
       'rival: only penguin has "flightless"'

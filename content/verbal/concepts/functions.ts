@@ -17,7 +17,7 @@ export const functions = conceptsOf('function', {
   },
   protects: {
     grades: '3-4',
-    members: 'helmet goggles gloves sunglasses hikingboot boxing coat',
+    members: 'helmet goggles gloves sunglasses hikingboot coat',
     outsiders: 'ring crown bow medal',
   },
   ownLight: {

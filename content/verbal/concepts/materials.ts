@@ -1,13 +1,6 @@
 import { conceptsOf } from './define';
 
 export const materials = conceptsOf('material', {
-  wood: {
-    grades: '2-3',
-    members: 'chair door ladder log violin sled canoe abacus',
-    outsiders: `
-      jar wrench trumpet anchor tire scissors bell socks saxophone chain needle laptop soccer
-      keyboard goggles shoe boot football teddy handbag vase`,
-  },
   metal: {
     grades: '2-3',
     members: `

@@ -194,10 +194,10 @@ export const pairs = conceptsOf('pairs', {
   },
 });
 
+/** Excludes `becomes`: each of its sets has a single plant pair among animals and people. */
 const ONE_WAY = [
   'eats',
   'gives',
-  'becomes',
   'madeInto',
   'partOf',
   'livesIn',

@@ -60,7 +60,7 @@ export const related: Record<RelationKey, string> = {
     sailboat+ship candle+flashlight pencil+keyboard`,
   bigger: `
     cat+tiger fish+shark canoe+ship car+bus lizard+crocodile monkey+gorilla hut+castle
-    songbird+eagle rock+mountain purse+suitcase baseball+basketball cupcake+cake`,
+    songbird+eagle purse+suitcase baseball+basketball cupcake+cake`,
   makes: `
     spider+web bee+honey artist+painting builder+house cook+pizza soap+bubbles printer+paper
     factory+car songbird+nest`,

@@ -23,7 +23,7 @@ export const household = [
     tissue=roll-of-paper | toilet paper | el papel higiénico | K | white paper soft held
     soap | soap | el jabón | K | pink held
     toothbrush | a toothbrush | el cepillo de dientes | K | orange held long
-    sponge | a sponge | la esponja | K | yellow soft held
+    sponge | a sponge | la esponja | 1 | yellow soft held
     mirror | a mirror | el espejo | K | blue glass
     razor | a razor | la rasuradora | 2 | grey metal held long sharp tool`
   ),

@@ -57,9 +57,11 @@ const SHARED_TRAITS = {
   handled: `
     umbrella fan suitcase briefcase handbag bags backpack basket bucket toolbox teapot vase lock
     radio paddle racket spoon knife scissors pickaxe axe saw hammer shovel net`,
+  straightHandled: 'racket paddle badminton hockey magnifier banjo broom net',
   ballShaped: `
     soccer baseball basketball volleyball softball poolball football discoball yarn orange melon
     potato balloon`,
+  conical: 'cone snowcone volcano peak mountain pine tent',
   container: `
     bucket basket jar vase teapot bowl testtube hourglass box bags backpack handbag suitcase`,
   headPart: 'eye ear nose mouth tongue tooth brain',
@@ -75,6 +77,7 @@ const SHARED_TRAITS = {
   office: `
     laptop computer printer keyboard clicker phone telephone folder calendar notebook notepad
     paper letter pen pencil paperclip scissors ruler pushpin`,
+  usedAtDesk: 'chair book newspaper paper pencil magnifier',
   indoor: `
     bulb candle flashlight tv radio laptop computer phone telephone jar window mirror newspaper bowl
     teapot vase bucket backpack basket chair door plate hourglass`,

@@ -8,8 +8,8 @@ import { nounOf } from './nouns';
 
 const MARGIN = 4;
 
-/** A little over half the tile: the pictures' own blank corners keep them apart. */
-const PAIRED_SIZE = 53;
+/** The two pictures' boxes meet at the tile's centre without overlapping. */
+const PAIRED_SIZE = TILE / 2 - MARGIN;
 
 const BEND: Point = [76, 22];
 const TIP: Point = [76, 41];
@@ -35,8 +35,8 @@ export const verbalTiles: Record<string, TileKind> = {
   },
   pair: {
     draw: (pair) => [
-      ...picturesIn(pair).map((picture, at) => {
-        const offset = at * (TILE - PAIRED_SIZE);
+      ...picturesIn(pair).map((picture, index) => {
+        const offset = MARGIN + index * PAIRED_SIZE;
         return { picture, x: offset, y: offset, size: PAIRED_SIZE };
       }),
       arrow,

@@ -1,10 +1,6 @@
 import type { IdeaWords } from './types';
 
 export const materials = {
-  wood: {
-    en: ['[is|are] made of wood', '[is|are] not made of wood'],
-    es: ['[es|son] de madera', 'no [es|son] de madera'],
-  },
   metal: {
     en: ['[is|are] made of metal', '[is|are] not made of metal'],
     es: ['[es|son] de metal', 'no [es|son] de metal'],
