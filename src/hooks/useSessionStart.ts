@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { homeStrings } from '@/i18n/home';
@@ -19,12 +20,18 @@ export function useSessionStart(learner: Learner) {
 
   /** Whatever led here is dropped, so that leaving a session always lands on Home. */
   function open<Name extends keyof LearnerRoutes>(name: Name, params?: LearnerRoutes[Name]) {
-    const beneath = (['ProfilePicker', 'Home'] as const).map((kept) => ({
-      name: kept,
-      key: stack.getState().routes.find((route) => route.name === kept)?.key,
+    const { routes, index } = stack.getState();
+    // A reset re-renders every screen in the stack, which a push from Home avoids.
+    if (routes[index]?.name === 'Home') {
+      stack.dispatch(StackActions.push(name, params));
+      return;
+    }
+    const baseRoutes = (['ProfilePicker', 'Home'] as const).map((routeName) => ({
+      name: routeName,
+      key: routes.find((route) => route.name === routeName)?.key,
     }));
     store.getState().chooseLearner(learner.id);
-    stack.reset({ index: beneath.length, routes: [...beneath, { name, params }] });
+    stack.reset({ index: baseRoutes.length, routes: [...baseRoutes, { name, params }] });
   }
 
   function resume(session: Session) {

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import type { Language } from '@/i18n/language';
 import type { SpeechOutcome } from '@/services/narration';
 import { useReadsAloud } from './useLearner';
@@ -26,8 +26,10 @@ export function useVoice(language?: Language) {
 /** For a learner who is read to: says `text` once as it comes into view. Null says nothing. */
 export function useReadAloud(text: string | null, language?: Language) {
   const { say } = useVoice(language);
-  const [readsAloud, focused] = [useReadsAloud(), useIsFocused()];
-  useEffect(() => {
-    if (text && readsAloud && focused) void say(text);
-  }, [text, readsAloud, focused, say]);
+  const readsAloud = useReadsAloud();
+  useFocusEffect(
+    useCallback(() => {
+      if (text && readsAloud) void say(text);
+    }, [text, readsAloud, say])
+  );
 }

@@ -2,6 +2,8 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { databaseFile } from '@/device/native/databaseFile';
+import { createExpoDatabase } from '../support/expoDatabase';
+import { memoryDatabase } from '../support/memoryDatabase';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), defaultDatabaseDirectory: '' }));
 
@@ -68,12 +70,9 @@ test('native calls on one connection never overlap, even after one rejects', asy
     events.push(`end ${name}`);
     if (name === 'all') throw new Error('database disk image is malformed');
   };
-  expoSqlite.openDatabaseAsync.mockResolvedValue({
-    getAllAsync: recordCall,
-    runAsync: recordCall,
-    execAsync: recordCall,
-    closeAsync: recordCall,
-  });
+  expoSqlite.openDatabaseAsync.mockResolvedValue(
+    createExpoDatabase({ all: recordCall, script: recordCall, close: recordCall })
+  );
   const { all, run, script, close } = await databaseFile.open();
 
   await Promise.allSettled([all('all'), run('run', []), script('script'), close()]);
@@ -81,4 +80,29 @@ test('native calls on one connection never overlap, even after one rejects', asy
   expect(events).toEqual(
     ['all', 'run', 'script', 'close'].flatMap((name) => [`start ${name}`, `end ${name}`])
   );
+});
+
+describe('a prepared statement', () => {
+  const SOURCE = 'SELECT json(?) AS value';
+  let expoDatabase, connection;
+
+  beforeEach(async () => {
+    expoDatabase = createExpoDatabase(await memoryDatabase().open());
+    expoSqlite.openDatabaseAsync.mockResolvedValue(expoDatabase);
+    connection = await databaseFile.open();
+  });
+
+  test('is reused with new values', async () => {
+    await connection.all(SOURCE, ['1']);
+
+    expect(await connection.all(SOURCE, ['2'])).toEqual([{ value: '2' }]);
+    expect(expoDatabase.prepareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('is prepared again after it fails', async () => {
+    await expect(connection.all(SOURCE, ['{'])).rejects.toThrow('malformed JSON');
+
+    expect(await connection.all(SOURCE, ['2'])).toEqual([{ value: '2' }]);
+    expect(expoDatabase.prepareAsync).toHaveBeenCalledTimes(2);
+  });
 });

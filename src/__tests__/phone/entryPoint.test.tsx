@@ -4,6 +4,7 @@ import * as Speech from 'expo-speech';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppRegistry } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { createExpoDatabase } from '../support/expoDatabase';
 import { memoryDatabase } from '../support/memoryDatabase';
 import { passParentCheck, renderRoot, runTimers, tapControl } from '../support/ScreenDriver';
 import { findOption } from '../support/StoreDriver';
@@ -23,13 +24,7 @@ jest.useFakeTimers();
 /** Backs the expo-sqlite mock with real SQLite. */
 async function connectDatabase() {
   const database = memoryDatabase();
-  const { all, run, script, close } = await database.open();
-  openDatabaseAsync.mockResolvedValue({
-    getAllAsync: all,
-    runAsync: run,
-    execAsync: script,
-    closeAsync: close,
-  });
+  openDatabaseAsync.mockResolvedValue(createExpoDatabase(await database.open()));
   return database;
 }
 

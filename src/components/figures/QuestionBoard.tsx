@@ -73,6 +73,8 @@ interface QuestionBoardProps {
   chosenId: string | null;
   /** Marks the key and a wrong choice, and names the pictures. */
   revealed: boolean;
+  /** Marks the chosen option alone, which is quicker to render than `revealed`. */
+  choiceRevealed?: boolean;
   /** No room is kept for the pictures' names. */
   neverRevealed?: boolean;
   /** The highlights of the step or hint that is showing. */
@@ -96,6 +98,8 @@ export function QuestionBoard(props: QuestionBoardProps) {
 
   const rows = inChunks(question.options, fit.columns);
   const getRing = (option: Option) => ringOf(question, option, show);
+  const isRevealed = ({ id }: Option) =>
+    props.revealed || (props.choiceRevealed && id === chosenId);
   const showsGroup = question.options.some((option) => getRing(option) === 'together');
 
   return (
@@ -122,7 +126,7 @@ export function QuestionBoard(props: QuestionBoardProps) {
                 fit={fit}
                 captionHeight={captionHeight}
                 chosen={option.id === chosenId}
-                isKey={props.revealed ? option.id === question.correctOptionId : null}
+                isKey={isRevealed(option) ? option.id === question.correctOptionId : null}
                 ring={getRing(option)}
                 excluded={showsGroup && getRing(option) === null}
                 pointedAt={!!props.pointing && option.id === chosenId}

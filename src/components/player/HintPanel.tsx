@@ -1,4 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStrings } from '@/hooks/useStrings';
@@ -6,7 +7,12 @@ import { playerStrings } from '@/i18n/player';
 import { space } from '@/theme';
 import { Copy, PillButton } from '../primitives';
 
-export function HintPanel({ hint, onAsk }: { hint: string | null; onAsk: () => void }) {
+interface HintPanelProps {
+  hint: string | null;
+  onAsk: () => void;
+}
+
+export const HintPanel = memo(function HintPanel({ hint, onAsk }: HintPanelProps) {
   const strings = useStrings(playerStrings);
   useAnnouncement(hint);
   return (
@@ -23,7 +29,7 @@ export function HintPanel({ hint, onAsk }: { hint: string | null; onAsk: () => v
       </Copy>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: {

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { useReadsAloud } from '@/hooks/useLearner';
 import { useLesson } from '@/hooks/useLesson';
 import { usePageTurn } from '@/hooks/usePageTurn';
@@ -28,17 +28,17 @@ export const PracticePage = memo(function PracticePage({ order }: { order: numbe
 
   const answered = isAnswered(item);
   const [answeredEarlier] = useState(answered);
-  // The mark is drawn at once; the lesson follows a frame later.
+  // The chosen option is marked at once; the other options and the lesson follow a frame later.
   const teaching = useDeferredValue(answered) && answered;
 
   const { showStep } = lesson;
   useEffect(() => (inView ? () => showStep(null) : undefined), [inView, showStep]);
   useReadAloud(inView && !answered ? promptOf(question, language) : null, language);
 
-  function askForHint() {
+  const askForHint = useCallback(() => {
     setHinted(true);
     if (readsAloud) void say(hint);
-  }
+  }, [readsAloud, say, hint]);
 
   return (
     <>
@@ -53,9 +53,10 @@ export const PracticePage = memo(function PracticePage({ order }: { order: numbe
             room={metrics.room}
             language={language}
             chosenId={selectedOptionId}
-            revealed={answered}
+            revealed={teaching}
+            choiceRevealed={answered}
             show={teaching ? lesson.show : hinted ? question.hint.show : null}
-            onChoose={answered ? undefined : choose}
+            onChoose={teaching ? undefined : choose}
           />
         }
         panel={
