@@ -509,7 +509,6 @@ export const pictureFiles: Record<string, number> = {
   umbrella: require('./umbrella.webp'),
   van: require('./van.webp'),
   vase: require('./vase.webp'),
-  vest: require('./vest.webp'),
   violin: require('./violin.webp'),
   volcano: require('./volcano.webp'),
   volleyball: require('./volleyball.webp'),

@@ -121,7 +121,7 @@ export const categories = conceptsOf('category', {
     outsiders: 'pizza burger taco hotdog sandwich spaghetti fries',
   },
   drink: {
-    grades: 'K-1',
+    grades: 'K',
     members: 'bottle milk coffee soda juice',
     outsiders: `
       pretzel popcorn bread pizza fries burger cake cupcake bagel pie doughnut chocolate corn

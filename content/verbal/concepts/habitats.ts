@@ -2,7 +2,7 @@ import { conceptsOf } from './define';
 
 export const habitats = conceptsOf('habitat', {
   inWater: {
-    grades: '1-3',
+    grades: '1-2',
     members: `
       fish angelfish octopus crab lobster shrimp dolphin shark seal whale jellyfish puffer orca`,
     outsiders: `

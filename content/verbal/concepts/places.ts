@@ -54,7 +54,7 @@ export const places = conceptsOf('place', {
       crutch syringe printer pill`,
   },
   road: {
-    grades: 'K-2',
+    grades: 'K',
     members: 'bus van ambulance firetruck policecar taxi car pickup truck motorcycle moped',
     outsiders: 'train ship airplane helicopter sailboat rocket propplane',
   },

@@ -27,7 +27,7 @@ export const subcategories = conceptsOf('subcategory', {
     outsiders: 'bicycle scooter motorcycle moped',
   },
   bread: {
-    grades: '2-3',
+    grades: '2',
     members: 'bread croissant baguette pretzel bagel',
     outsiders: 'drumstick cheese coconut lemon pepper',
   },
@@ -100,7 +100,7 @@ export const subcategories = conceptsOf('subcategory', {
     outsiders: 'boxing iceskate goal skateboard controller puzzle sneaker',
   },
   shoe: {
-    grades: '2-3',
+    grades: '2',
     members: 'shoe sneaker hikingboot heel sandal boot iceskate rollerskate slippers',
     outsiders: 'gloves helmet cap scarf vest goggles sunhat jeans coat tophat',
   },
