@@ -10,6 +10,7 @@ const plugins = [require.resolve('./src/__tests__/support/importAsRequire')];
 const babel = [transformer, { ...options, plugins }];
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

@@ -6,7 +6,7 @@ import { imagesOf } from './drawFamilies';
 import { identityOf } from './identity';
 import type { PlacedDraft } from './types';
 
-export function finishQuestion(
+function finishQuestion(
   area: Area,
   draft: PlacedDraft,
   formPosition: number | null = null

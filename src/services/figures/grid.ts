@@ -2,7 +2,7 @@ import { TILE, type StemKind, type StemLayout } from './types';
 
 const GUTTER = 8;
 
-export function layOutGrid(columns: number, images: string[]): StemLayout {
+function layOutGrid(columns: number, images: string[]): StemLayout {
   const pitch = TILE + GUTTER;
   return {
     width: columns * pitch - GUTTER,

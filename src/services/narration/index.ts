@@ -9,7 +9,7 @@ const HOME_REGIONS = { en: /US$/i, es: /(MX|US|419)$/i };
 const QUALITY_MERIT = { novelty: -4, plain: 0, enhanced: 1 };
 
 /** An online voice would send the text away, so it is never used. */
-export function bestVoice(voices: Voice[], language: Language): Voice | undefined {
+function bestVoice(voices: Voice[], language: Language): Voice | undefined {
   const merit = ({ tag, quality }: Voice) =>
     QUALITY_MERIT[quality] + (HOME_REGIONS[language].test(tag) ? 2 : 0);
   return voices

@@ -1,5 +1,5 @@
 const TRIES = 3;
-export const LOCKOUT_MS = 30_000;
+const LOCKOUT_MS = 30_000;
 
 export type Factors = readonly [number, number];
 
