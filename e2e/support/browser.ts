@@ -9,7 +9,12 @@ const EXPORT = join(__dirname, '../../dev/dist');
 
 const pathDirectories: string[] = (process.env.PATH ?? '').split(delimiter);
 
-const systemChromiumPath = ['chromium', 'chromium-browser', 'google-chrome']
+const systemChromiumPath = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+]
   .flatMap((name) => pathDirectories.map((directory) => join(directory, name)))
   .find((path) => existsSync(path));
 

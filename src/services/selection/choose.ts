@@ -1,5 +1,5 @@
 import type { Question } from '../bank/question';
-import { distinct, sumOf } from '../collections';
+import { distinct, groupBy, sumOf } from '../collections';
 import type { Dice } from '../random';
 import type { SessionType } from '../session/types';
 import { computeExcessById, computeTargetExcess, levelFrom, type PastAnswer } from './level';
@@ -60,13 +60,14 @@ export function chooseQuestions(pool: Question[], history: AreaHistory, count: n
     // Each pick also corrects the earlier picks' total deviation from the target.
     const idealDeviation =
       TARGET_VARIATION[chosen.length % TARGET_VARIATION.length]! - sumOf(chosen, getDeviation);
+    const chosenBySkill = groupBy(chosen, ({ skill }) => skill);
     const { question: best } = candidates
       .map((question) => ({
         question,
         rank: [
           staleness.get(question.similarGroup) ?? 0,
           Number(lastSeen.has(question.id)),
-          chosen.filter(({ skill }) => skill === question.skill).length,
+          chosenBySkill.get(question.skill)?.length ?? 0,
           Math.abs(getDeviation(question) - idealDeviation),
           lastSeen.get(question.id) ?? 0,
         ],
