@@ -98,3 +98,9 @@ describe('HTML', () => {
     }
   );
 });
+
+test('verbal options are captioned with their letter only, never their name', () => {
+  const { questionsHtml } = renderParts(createWorksheet({ area: 'verbal' }));
+  const captions = findAll(questionsHtml, /<figcaption>(.*?)<\/figcaption>/g);
+  expect(distinct(captions)).toEqual([...'ABCDE'].map((letter) => `<b>${letter}</b>`));
+});

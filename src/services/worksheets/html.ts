@@ -2,7 +2,7 @@ import { commonStrings } from '@/i18n/common';
 import type { Language } from '@/i18n/language';
 import { worksheetStrings } from '@/i18n/worksheets';
 import { explanationOf, keyOf, promptOf, type Question } from '../bank/question';
-import { captionTile, layOutStem } from '../figures';
+import { layOutStem } from '../figures';
 import { stemDrawing, tileDrawing, type Drawing } from '../figures/drawing';
 import { svgMarkup } from '../figures/markup';
 import { TILE, type StemLayout } from '../figures/types';
@@ -50,10 +50,8 @@ function renderQuestion(question: Question, index: number, context: RenderContex
   const stem = question.stemImage ? layOutStem(question.stemImage) : null;
   const { scale, direction } = chooseLayout(stem);
   const options = question.options.map(({ image }, optionIndex) => {
-    // Pictures are captioned, because some are hard to identify in grayscale.
-    const caption = escapeHtml(captionTile(image, context.language) ?? '');
     return `<figure>${renderFigure('tile', tileDrawing(image), scale, context)}
-      <figcaption><b>${OPTION_LETTERS[optionIndex]}</b> ${caption}</figcaption>
+      <figcaption><b>${OPTION_LETTERS[optionIndex]}</b></figcaption>
     </figure>`;
   });
   return `<section data-question="${question.id}">
