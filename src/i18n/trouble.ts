@@ -28,7 +28,7 @@ export const troubleStrings = catalogue(
     startAfresh: 'Start afresh',
     afreshTitle: 'Start afresh?',
     afreshDetail:
-      'Ponderoo will open with no learners or history. The damaged file stays on this device.',
+      'Ponderoo will open with no learners, history or PIN. The damaged file stays on this device.',
     notSavedTitle: 'That was not saved',
     notSavedDetail: 'This device may be out of space. Free some up, then try again.',
     tryAgain: 'Try again',
@@ -62,7 +62,7 @@ export const troubleStrings = catalogue(
     startAfresh: 'Empezar de cero',
     afreshTitle: '¿Empezar de cero?',
     afreshDetail:
-      'Ponderoo se abrirá sin estudiantes ni historial. El archivo dañado se queda en este dispositivo.',
+      'Ponderoo se abrirá sin estudiantes, historial ni PIN. El archivo dañado se queda en este dispositivo.',
     notSavedTitle: 'No se pudo guardar',
     notSavedDetail: 'Puede que el dispositivo no tenga espacio. Libera un poco e intenta de nuevo.',
     tryAgain: 'Intentar de nuevo',
