@@ -16,7 +16,7 @@ const LEVELS_PER_ACCURACY = 5;
 /** Added to the real answers, so that one lucky session does not raise the level. */
 const ACCURACY_PRIOR = { correctCount: 6, answerCount: 10 };
 
-/** The largest change, in levels, that adapting makes to a session's mean difficulty. */
+/** The largest change, in levels, that adapting makes to a session's target difficulty. */
 const MAX_OFFSET = 0.6;
 
 /** The largest mean excess difficulty that easing may leave among the unseen questions. */
